@@ -1,0 +1,37 @@
+const ESM_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'lottie-react-native',
+  'lucide-react-native',
+  'standard-navigation',
+  'uuid',
+];
+
+function createProject(platform, testMatch) {
+  const babelTransform = [
+    'babel-jest',
+    { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+  ];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
+  };
+}
+
+// Component and screen tests (.tsx) run under both presets. Pure rules (.ts) run once.
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
+    createProject('android', ['<rootDir>/**/*.test.tsx']),
+  ],
+};
