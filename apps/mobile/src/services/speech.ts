@@ -1,0 +1,4 @@
+export interface Speech {
+  /** Interrupts the current utterance and starts speaking koreanText. */
+  speakKorean(koreanText: string): Promise<'started' | 'voiceMissing'>;
+}
