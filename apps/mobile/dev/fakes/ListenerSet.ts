@@ -1,0 +1,16 @@
+/** The subscribers of one event. */
+export class ListenerSet<Value> {
+  private readonly listeners = new Set<(value: Value) => void>();
+
+  /** Returns the function that unsubscribes listener. */
+  addListener(listener: (value: Value) => void): () => void {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  }
+
+  notifyListeners(value: Value): void {
+    for (const listener of [...this.listeners]) listener(value);
+  }
+}
