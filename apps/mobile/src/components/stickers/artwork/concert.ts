@@ -1,0 +1,140 @@
+import { type ArtworkSet, drawHighlight } from './parts';
+import { palette } from '../palette';
+import {
+  createCircle,
+  createEllipse,
+  createHeart,
+  createRectangle,
+  createScallop,
+  createSparkle,
+  createStar,
+  mirrorPath,
+  repeatPath,
+} from '../paths';
+import { fillPath, outlinePath, strokePath } from '../shapes';
+
+export const CONCERT_ARTWORK = {
+  'light-stick': () => [
+    outlinePath(createRectangle(50, 75, 18, 42, 8), palette.white),
+    outlinePath(createCircle(50, 32, 54), palette.lavender),
+    outlinePath(createHeart(50, 34, 28), palette.white, 3),
+    fillPath(createCircle(50, 74, 8), palette.ink),
+  ],
+  'music-note': () => [
+    strokePath('M38 74V22l44-10v52'),
+    outlinePath('M38 22l44-10v16L38 38Z', palette.mint),
+    outlinePath(createEllipse(25, 76, 26, 22) + createEllipse(69, 66, 26, 22), palette.mint),
+  ],
+  sparkle: () => [outlinePath(createSparkle(50, 50, 80), palette.blue)],
+  microphone: () => [
+    outlinePath('M44 38L13 78Q10 82 14 86Q18 90 22 87L62 56Z', palette.pink),
+    outlinePath(createCircle(65, 33, 48), palette.silver),
+    strokePath('M57 18L80 41M68 15L83 30M55 32L70 17M63 41L79 25', 2, palette.violet),
+    outlinePath('M42 27L71 56Q68 63 62 62L36 36Q35 30 42 27Z', palette.yellow, 3.5),
+    strokePath('M39 60l-5 5'),
+    outlinePath(createSparkle(77, 78, 22) + createSparkle(19, 24, 18), palette.yellow, 3),
+  ],
+  ticket: () => [
+    outlinePath(
+      'M11 25H89q6 0 6 6V42c-10 0-10 16 0 16V69q0 6-6 6H11q-6 0-6-6V58c10 0 10-16 0-16V31q0-6 6-6Z',
+      palette.pink,
+    ),
+    outlinePath(createRectangle(41, 50, 42, 32, 5), palette.cream, 2.5),
+    outlinePath(createStar(41, 50, 21), palette.yellow, 2.5),
+    strokePath(
+      repeatPath(5, (index) => `M70 ${31 + index * 8.7}v3`),
+      2.5,
+    ),
+    strokePath('M79 38v24', 3, palette.white),
+  ],
+  headphones: () => [
+    outlinePath('M12 58C6 -6 94 -6 88 58H78C82 8 18 8 22 58Z', palette.lavender),
+    outlinePath(mirrorPath(createRectangle(15, 69, 20, 28, 10), 50), palette.lavender),
+    outlinePath(mirrorPath(createRectangle(26, 69, 14, 40, 7), 50), palette.palePink),
+    outlinePath(createHeart(50, 52, 22), palette.coral, 3),
+  ],
+  album: () => [
+    outlinePath(createCircle(66, 50, 58), palette.paleLavender),
+    fillPath('M66 50L83 29Q90 35 92 43Z', palette.mint),
+    fillPath('M66 50L92 57Q90 65 83 71Z', palette.pink),
+    outlinePath(createCircle(66, 50, 17), palette.white, 3),
+    outlinePath(createRectangle(35, 50, 60, 64, 5), palette.blue),
+    outlinePath(createHeart(35, 45, 32), palette.palePink, 3),
+    strokePath('M21 70h28', 3.5, palette.white),
+  ],
+  cassette: () => [
+    outlinePath(createRectangle(50, 50, 88, 60, 8), palette.mint),
+    outlinePath(createRectangle(50, 45, 70, 32, 5), palette.cream, 3),
+    strokePath('M23 36h54', 3, palette.coral),
+    outlinePath(createRectangle(50, 49, 34, 10), palette.pink, 2.5),
+    outlinePath(mirrorPath(createCircle(33, 49, 13), 50), palette.white, 3),
+    outlinePath('M27 80L32 68H68L73 80Z', palette.paleMint, 3),
+    fillPath(mirrorPath(createCircle(15, 72, 4) + createCircle(41, 74, 4), 50), palette.ink),
+  ],
+  trophy: () => [
+    strokePath(mirrorPath('M26 20L10 20C8 38 16 47 31 48', 50)),
+    outlinePath('M44 58H56L59 78H41Z', palette.yellow),
+    outlinePath('M25 10H75V32C75 54 62 63 50 63C38 63 25 54 25 32Z', palette.yellow),
+    outlinePath(createRectangle(50, 84, 48, 15, 5), palette.lavender),
+    strokePath('M45 28L52 23V47M45 47H59'),
+    drawHighlight('M33 19v13'),
+  ],
+  'mirror-ball': () => [
+    strokePath('M50 5V20'),
+    fillPath(createCircle(50, 56, 72), palette.paleLavender),
+    fillPath('M31 40H50V56H29ZM50 72H69Q63 87 50 92Z', palette.white),
+    fillPath('M50 56H71L69 72H50ZM18 40H31L29 56H14Z', palette.pink),
+    fillPath('M69 40H82L86 56H71ZM29 56H50V72H31ZM50 20Q63 25 69 40H50Z', palette.blue),
+    strokePath(`M50 20V92M14 56H86M18 40H82M18 72H82${createEllipse(50, 56, 42, 72)}`, 2.5),
+    strokePath(createCircle(50, 56, 72)),
+    outlinePath(createSparkle(81, 25, 28) + createSparkle(17, 82, 22), palette.yellow, 3),
+  ],
+  camera: () => [
+    outlinePath(createRectangle(22, 26, 14, 10, 3), palette.coral, 3.5),
+    outlinePath(
+      'M16 29H35L40 18H62L67 29H84q9 0 9 9V74q0 9-9 9H16q-9 0-9-9V38q0-9 9-9Z',
+      palette.cream,
+    ),
+    outlinePath(createRectangle(50, 57, 86, 24), palette.pink, 3),
+    outlinePath(createCircle(51, 56, 41), palette.white),
+    outlinePath(createCircle(51, 56, 25), palette.blue, 3),
+    fillPath(createHeart(51, 57, 13), palette.white),
+    fillPath(createCircle(82, 37, 6), palette.ink),
+  ],
+  'hand-fan': () => [
+    outlinePath(createRectangle(50, 81, 12, 29, 6), palette.cream),
+    outlinePath(createScallop(50, 39, 62, 14, 5), palette.pink, 3.5),
+    outlinePath(createCircle(50, 39, 50), palette.white, 3),
+    outlinePath(createHeart(50, 41, 31), palette.coral, 3),
+  ],
+  megaphone: () => [
+    outlinePath('M24 62L30 85Q36 89 42 83L38 62Z', palette.cream),
+    outlinePath(createRectangle(17, 52, 22, 26, 9), palette.coral),
+    outlinePath('M24 39Q50 36 66 19V83Q50 68 24 65Z', palette.yellow),
+    outlinePath(createRectangle(69, 51, 11, 68, 5.5), palette.coral),
+    strokePath('M84 36l8-6M85 51h10M84 66l8 6', 3.5),
+    fillPath(createHeart(46, 53, 17), palette.white),
+  ],
+  moon: () => [
+    outlinePath(
+      'M46 8C20 12 6 32 8 54C11 80 34 94 56 92C72 90 84 81 90 67C54 78 28 44 46 8Z',
+      palette.paleYellow,
+    ),
+    strokePath('M21 53q5 6 11 1M38 72q5 4 10 2', 3),
+    fillPath(createEllipse(26, 66, 10, 7), palette.pink),
+    outlinePath(createStar(72, 34, 32, 12), palette.lavender, 3.5),
+  ],
+  'shooting-star': () => [
+    outlinePath('M54 26Q22 34 6 64L20 64Q34 42 58 36Z', palette.pink, 3.5),
+    outlinePath('M64 46Q42 60 33 76L38 90Q48 66 72 54Z', palette.blue, 3.5),
+    outlinePath('M58 36Q34 42 20 64L14 86L33 76Q42 60 64 46Z', palette.paleMint, 3.5),
+    outlinePath(createStar(67, 35, 54, 14), palette.yellow),
+    fillPath(createCircle(61, 34, 5) + createCircle(73, 37, 5), palette.ink),
+    strokePath('M63 41q2 3 5 1', 2.5),
+  ],
+  lightning: () => [
+    outlinePath('M42 6H72L58 38H82L36 94L45 56H20Z', palette.yellow),
+    drawHighlight('M46 16l-7 16'),
+    outlinePath(createSparkle(79, 76, 20) + createSparkle(16, 22, 16), palette.pink, 3),
+  ],
+} satisfies ArtworkSet;

@@ -1,0 +1,38 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { type BackgroundId, getBackground } from './backgroundCatalog';
+import { PATTERN_WIDTH } from './tiling';
+import { ShapeGroup } from '../../../components/stickers/ShapeGroup';
+
+interface CardBackgroundProps {
+  backgroundId: BackgroundId;
+  width: number;
+  height: number;
+}
+
+/** Fills width × height. A pattern scales with width, so a thumbnail matches the export. */
+export const CardBackground = memo(function CardBackground({
+  backgroundId,
+  width,
+  height,
+}: CardBackgroundProps): ReactElement {
+  const { baseColor, drawShapes, isPattern } = getBackground(backgroundId);
+  // width is 0 until the parent has been measured.
+  const patternHeight = width > 0 ? (PATTERN_WIDTH * height) / width : 0;
+  return (
+    <View aria-hidden style={{ width, height, backgroundColor: baseColor }}>
+      {isPattern && patternHeight > 0 && (
+        <Svg
+          width={width}
+          height={height}
+          viewBox={`0 0 ${PATTERN_WIDTH} ${patternHeight}`}
+          preserveAspectRatio="none"
+        >
+          <ShapeGroup shapes={drawShapes(patternHeight)} />
+        </Svg>
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,21 @@
+/** The colour of each solid background, in display order. Patterns use them as base colours. */
+export const SOLID_COLORS = {
+  white: '#FFFDF8',
+  cream: '#FFF3D6',
+  butter: '#FCE9A9',
+  peach: '#FDDCC4',
+  blush: '#FDE4E9',
+  pink: '#F8C4CE',
+  coral: '#F7B0A6',
+  lilac: '#EEE6FA',
+  lavender: '#D5C2F0',
+  sky: '#DCEBFA',
+  blue: '#B9D3F2',
+  mint: '#D3EDDF',
+  sage: '#C3D5B8',
+  kraft: '#E6CFAE',
+  grey: '#E6E3DF',
+  navy: '#262C55',
+  plum: '#4B2E52',
+  charcoal: '#302B2B',
+} as const;
