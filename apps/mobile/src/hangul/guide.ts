@@ -1,8 +1,9 @@
-import { getStrokeLength, type Point } from './geometry';
-import { layOutCharacter } from './glyphs/layout';
+import { clamp, getStrokeLength, interpolate, type Point } from './geometry';
+import { drawCharacter } from './glyphs/character';
 import { samplePath } from './glyphs/path';
 import { isJamo } from './jamo';
-import { getSyllableJamo, isSyllable } from './syllable';
+import { memoize } from './memoize';
+import { isSyllable } from './syllable';
 
 /** One stroke of the taught form of a character. All coordinates are in the unit box. */
 export interface GuideStroke {
@@ -22,32 +23,40 @@ export interface GuideStroke {
   length: number;
 }
 
+const GUIDE_CACHE_SIZE = 256;
+const MAX_PEN_WIDTH = 0.058;
+const MIN_PEN_WIDTH = 0.04;
+/** The total stroke lengths between which the pen goes from MAX_PEN_WIDTH to MIN_PEN_WIDTH. */
+const SPARSE_INK_LENGTH = 2;
+const DENSE_INK_LENGTH = 5.2;
+
+const createGuideStrokes = memoize(GUIDE_CACHE_SIZE, (character): GuideStroke[] =>
+  drawCharacter(character)
+    .flatMap(({ jamo, forms }, jamoIndex) => forms[0].map((path) => ({ jamo, jamoIndex, path })))
+    .map((stroke, index) => {
+      const points = samplePath(stroke.path);
+      return {
+        ...stroke,
+        order: index + 1,
+        points,
+        start: points[0],
+        end: points[points.length - 1],
+        length: getStrokeLength(points),
+      };
+    }),
+);
+
 /** Returns whether character is one syllable or one jamo, and can therefore be practised. */
 export function hasGuide(character: string): boolean {
   return isSyllable(character) || isJamo(character);
 }
 
 /**
- * Returns the strokes of character in the taught order. The result may be shared between calls: do
- * not mutate it. Throws a RangeError unless hasGuide(character).
+ * Returns the strokes of character in the taught order. The result is shared between calls: do not
+ * mutate it. Throws a RangeError unless hasGuide(character).
  */
 export function getGuideStrokes(character: string): GuideStroke[] {
-  const jamoList = isJamo(character) ? [character] : getSyllableJamo(character);
-  return layOutCharacter(character)
-    .flatMap((paths, jamoIndex) => paths.map((path) => ({ path, jamoIndex })))
-    .map(({ path, jamoIndex }, index) => {
-      const points = samplePath(path);
-      return {
-        order: index + 1,
-        jamo: jamoList[jamoIndex],
-        jamoIndex,
-        path,
-        points,
-        start: points[0],
-        end: points[points.length - 1],
-        length: getStrokeLength(points),
-      };
-    });
+  return createGuideStrokes(character);
 }
 
 /**
@@ -55,5 +64,7 @@ export function getGuideStrokes(character: string): GuideStroke[] {
  * syllables get a thinner pen. Throws a RangeError unless hasGuide(character).
  */
 export function getPenWidth(character: string): number {
-  return 0.066 - 0.0016 * getGuideStrokes(character).length;
+  const inkLength = getGuideStrokes(character).reduce((sum, { length }) => sum + length, 0);
+  const density = (inkLength - SPARSE_INK_LENGTH) / (DENSE_INK_LENGTH - SPARSE_INK_LENGTH);
+  return interpolate(MAX_PEN_WIDTH, MIN_PEN_WIDTH, clamp(density, 0, 1));
 }

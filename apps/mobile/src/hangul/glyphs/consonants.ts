@@ -1,39 +1,106 @@
 import { type Box, interpolate } from '../geometry';
+import { splitJamo } from '../jamo';
+import {
+  CIRCLE,
+  CONSONANT_FORMS,
+  type ConsonantPosition,
+  POSITIONAL_FORMS,
+  TICK_FORMS,
+} from './consonantShapes';
+import { combineAlternatives, type Form } from './form';
 import { fitPath } from './path';
 
-const CIRCLE =
-  'M.5 0 Q.293 0 .146 .146 Q0 .293 0 .5 Q0 .707 .146 .854 Q.293 1 .5 1 ' +
-  'Q.707 1 .854 .854 Q1 .707 1 .5 Q1 .293 .854 .146 Q.707 0 .5 0';
-const SHAPES: Record<string, string[]> = {
-  ㄱ: ['M0 0 L1 0 L1 1'],
-  ㄴ: ['M0 0 L0 1 L1 1'],
-  ㄷ: ['M0 0 L.97 0', 'M0 0 L0 1 L1 1'],
-  ㄹ: ['M0 0 L.97 0 L.97 .5', 'M0 .5 L.97 .5', 'M0 .5 L0 1 L1 1'],
-  ㅁ: ['M0 0 L0 1', 'M0 0 L1 0 L1 1', 'M0 1 L1 1'],
-  ㅂ: ['M0 0 L0 1', 'M1 0 L1 1', 'M0 .45 L1 .45', 'M0 1 L1 1'],
-  ㅅ: ['M.54 0 Q.46 .64 0 1', 'M.45 .38 Q.66 .8 1 1'],
-  ㅈ: ['M.08 0 L.84 0 Q.56 .66 0 1', 'M.56 .49 Q.76 .84 1 1'],
-  ㅊ: ['M.32 0 L.66 0', 'M.08 .28 L.84 .28 Q.56 .76 0 1', 'M.56 .63 Q.76 .88 1 1'],
-  ㅋ: ['M0 0 L1 0 L1 1', 'M0 .5 L1 .5'],
-  ㅌ: ['M0 0 L.97 0', 'M0 .5 L.94 .5', 'M0 0 L0 1 L1 1'],
-  ㅍ: ['M0 0 L1 0', 'M.27 0 L.27 1', 'M.73 0 L.73 1', 'M0 1 L1 1'],
-};
-
-function drawCircle({ left, top, right, bottom }: Box): string {
-  const radius = Math.min(right - left, bottom - top) / 2;
-  const x = (left + right) / 2;
-  const y = (top + bottom) / 2;
-  return fitPath(CIRCLE, {
-    left: x - radius,
-    right: x + radius,
-    top: y - radius,
-    bottom: y + radius,
-  });
+interface ConsonantMetrics {
+  /** The preferred height in a syllable of three rows. */
+  height: number;
+  /** The drawn width relative to the slot. Closed shapes look wider than open ones. */
+  widthScale: number;
 }
 
-export function drawConsonant(jamo: string, box: Box): string[] {
-  if (jamo === 'ㅇ') return [drawCircle(box)];
-  if (jamo !== 'ㅎ') return SHAPES[jamo].map((path) => fitPath(path, box));
-  const circle = drawCircle({ ...box, top: interpolate(box.top, box.bottom, 0.45) });
-  return [fitPath('M.3 0 L.7 0', box), fitPath('M0 .23 L1 .23', box), circle];
+const METRICS: Record<string, ConsonantMetrics> = {
+  ㄱ: { height: 0.22, widthScale: 1 },
+  ㄴ: { height: 0.2, widthScale: 0.98 },
+  ㄷ: { height: 0.22, widthScale: 0.98 },
+  ㄹ: { height: 0.27, widthScale: 0.98 },
+  ㅁ: { height: 0.23, widthScale: 0.92 },
+  ㅂ: { height: 0.27, widthScale: 0.92 },
+  ㅅ: { height: 0.25, widthScale: 1.12 },
+  ㅇ: { height: 0.28, widthScale: 1 },
+  ㅈ: { height: 0.25, widthScale: 1.12 },
+  ㅊ: { height: 0.32, widthScale: 1.12 },
+  ㅋ: { height: 0.26, widthScale: 1 },
+  ㅌ: { height: 0.26, widthScale: 0.98 },
+  ㅍ: { height: 0.23, widthScale: 1.08 },
+  ㅎ: { height: 0.38, widthScale: 1.1 },
+};
+
+const MAX_CIRCLE_WIDTH_RATIO = 1.3;
+const MAX_CIRCLE_HEIGHT_RATIO = 1.15;
+const TICK_HEIGHT_FRACTION = 0.23;
+const MIN_TICK_HEIGHT = 0.075;
+const HIEUT_GAP_FRACTION = 0.24;
+const MIN_HIEUT_GAP = 0.068;
+const PAIR_GAP = 0.095;
+/** The gap before the foot of a second ㅅ or ㅈ, which leaves white space above itself. */
+const DIAGONAL_PAIR_GAP = 0.068;
+
+export function getPreferredHeight(consonant: string): number {
+  return Math.max(...splitJamo(consonant).map((part) => METRICS[part].height));
+}
+
+function resizeBox(box: Box, width: number, height: number): Box {
+  const x = (box.left + box.right) / 2;
+  const y = (box.top + box.bottom) / 2;
+  return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };
+}
+
+function fitForms(forms: Form[], box: Box): Form[] {
+  return forms.map((form) => form.map((path) => fitPath(path, box)));
+}
+
+function drawCircle(box: Box): string {
+  const width = Math.min(box.right - box.left, (box.bottom - box.top) * MAX_CIRCLE_WIDTH_RATIO);
+  const height = Math.min(box.bottom - box.top, width * MAX_CIRCLE_HEIGHT_RATIO);
+  return fitPath(CIRCLE, resizeBox(box, width, height));
+}
+
+function drawHieutBody(box: Box): Form {
+  const gap = Math.max(MIN_HIEUT_GAP, (box.bottom - box.top) * HIEUT_GAP_FRACTION);
+  const circleBox = {
+    left: interpolate(box.left, box.right, 0.1),
+    top: box.top + gap,
+    right: interpolate(box.left, box.right, 0.9),
+    bottom: box.bottom,
+  };
+  return [fitPath('M0 0 L1 0', box), drawCircle(circleBox)];
+}
+
+function drawTickedConsonant(consonant: 'ㅊ' | 'ㅎ', box: Box): Form[] {
+  const barY = box.top + Math.max(MIN_TICK_HEIGHT, (box.bottom - box.top) * TICK_HEIGHT_FRACTION);
+  const bodyBox = { ...box, top: barY };
+  return combineAlternatives([
+    fitForms(TICK_FORMS, { ...box, bottom: barY }),
+    consonant === 'ㅊ' ? fitForms(CONSONANT_FORMS.ㅈ, bodyBox) : [drawHieutBody(bodyBox)],
+  ]);
+}
+
+function drawBasicConsonant(consonant: string, box: Box, position: ConsonantPosition): Form[] {
+  if (consonant === 'ㅇ') return [[drawCircle(box)]];
+  if (consonant === 'ㅊ' || consonant === 'ㅎ') return drawTickedConsonant(consonant, box);
+  return fitForms(POSITIONAL_FORMS[position][consonant] ?? CONSONANT_FORMS[consonant], box);
+}
+
+/** Returns the forms of consonant in slot. A double consonant or a cluster splits the slot. */
+export function drawConsonant(consonant: string, slot: Box, position: ConsonantPosition): Form[] {
+  const [first, second] = splitJamo(consonant);
+  if (second === undefined) {
+    const width = (slot.right - slot.left) * METRICS[first].widthScale;
+    return drawBasicConsonant(first, resizeBox(slot, width, slot.bottom - slot.top), position);
+  }
+  const centerX = (slot.left + slot.right) / 2;
+  const gap = 'ㅅㅈ'.includes(second) ? DIAGONAL_PAIR_GAP : PAIR_GAP;
+  return combineAlternatives([
+    drawBasicConsonant(first, { ...slot, right: centerX - gap / 2 }, position),
+    drawBasicConsonant(second, { ...slot, left: centerX + gap / 2 }, position),
+  ]);
 }

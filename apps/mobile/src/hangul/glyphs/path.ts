@@ -1,34 +1,37 @@
 import { svgPathProperties as SvgPathProperties } from 'svg-path-properties';
 
 import { type Box, interpolate, type Point } from '../geometry';
+import { memoize } from '../memoize';
 
 const COORDINATE_PAIR = /(-?[\d.]+) (-?[\d.]+)/g;
 const MAX_POINT_SPACING = 0.025;
+const PATH_CACHE_SIZE = 1024;
 
-function formatPoint(x: number, y: number): string {
+function formatPoint({ x, y }: Point): string {
   return `${Math.round(x * 1000) / 1000} ${Math.round(y * 1000) / 1000}`;
 }
 
-export function createHorizontalPath(y: number, left: number, right: number): string {
-  return `M${formatPoint(left, y)} L${formatPoint(right, y)}`;
-}
-
-export function createVerticalPath(x: number, top: number, bottom: number): string {
-  return `M${formatPoint(x, top)} L${formatPoint(x, bottom)}`;
+export function createLinePath(start: Point, end: Point): string {
+  return `M${formatPoint(start)} L${formatPoint(end)}`;
 }
 
 /** Maps path, which has only absolute M, L and Q commands, from the unit box to box. */
 export function fitPath(path: string, box: Box): string {
   return path.replace(COORDINATE_PAIR, (_pair, x: string, y: string) =>
-    formatPoint(
-      interpolate(box.left, box.right, Number(x)),
-      interpolate(box.top, box.bottom, Number(y)),
-    ),
+    formatPoint({
+      x: interpolate(box.left, box.right, Number(x)),
+      y: interpolate(box.top, box.bottom, Number(y)),
+    }),
   );
 }
 
+/** Returns one path for each M command of path. */
+export function splitSubpaths(path: string): string[] {
+  return path.split(/ (?=M)/);
+}
+
 /** Returns a polyline along path. Each segment is sampled separately, which keeps every corner. */
-export function samplePath(path: string): Point[] {
+export const samplePath = memoize(PATH_CACHE_SIZE, (path): Point[] => {
   const segments = new SvgPathProperties(path).getParts();
   const points = [segments[0].start];
   for (const segment of segments) {
@@ -39,4 +42,4 @@ export function samplePath(path: string): Point[] {
     points.push(segment.end);
   }
   return points;
-}
+});

@@ -1,0 +1,57 @@
+// Every path fills the unit box; consonants.ts scales it to a slot.
+import type { Form } from './form';
+
+/** Where a consonant is relative to its vowel. A single jamo is drawn like a final: below. */
+export type ConsonantPosition = 'beside' | 'above' | 'below';
+
+const UPRIGHT_GIYEOK = 'M0 0 L1 0 L1 1';
+const LEANING_GIYEOK = 'M0 0 L1 0 Q1 .55 .93 1';
+const SWEEPING_GIYEOK = 'M.06 0 L1 0 Q.92 .68 0 1';
+
+const UPRIGHT_KIEUK = [UPRIGHT_GIYEOK, 'M0 .48 L1 .48'];
+const LEANING_KIEUK = [LEANING_GIYEOK, 'M0 .48 L.986 .46'];
+const SWEEPING_KIEUK = [SWEEPING_GIYEOK, 'M.02 .42 L.866 .39'];
+
+/** The forms of the consonants that scale freely. ㅇ, ㅊ and ㅎ are assembled from the parts below. */
+export const CONSONANT_FORMS: Record<string, Form[]> = {
+  ㄱ: [[UPRIGHT_GIYEOK], [SWEEPING_GIYEOK]],
+  ㄴ: [['M0 0 L0 1 L1 1']],
+  ㄷ: [['M0 0 L.97 0', 'M0 0 L0 1 L1 1']],
+  ㄹ: [['M0 0 L.97 0 L.97 .49', 'M0 .49 L.97 .49', 'M0 .49 L0 1 L1 1']],
+  ㅁ: [['M0 0 L0 1', 'M0 0 L1 0 L1 1', 'M0 1 L1 1']],
+  ㅂ: [['M0 0 L0 1', 'M1 0 L1 1', 'M0 .43 L1 .43', 'M0 1 L1 1']],
+  ㅅ: [['M.54 0 Q.46 .66 0 1', 'M.458 .367 Q.64 .8 1 1']],
+  ㅈ: [
+    ['M.08 0 L.84 0 Q.56 .68 0 1', 'M.571 .486 Q.75 .82 1 1'],
+    ['M.04 0 L.96 0 M.52 0 Q.44 .64 0 1', 'M.44 .36 Q.64 .8 1 1'],
+    ['M.08 0 L.84 0 M.84 0 Q.56 .68 0 1', 'M.571 .486 Q.75 .82 1 1'],
+  ],
+  ㅋ: [UPRIGHT_KIEUK, SWEEPING_KIEUK],
+  ㅌ: [['M0 0 L.97 0', 'M0 .49 L.94 .49', 'M0 0 L0 1 L1 1']],
+  ㅍ: [['M.03 0 L.97 0', 'M.26 0 L.29 1', 'M.74 0 L.71 1', 'M0 1 L1 1']],
+};
+
+/** Forms that replace CONSONANT_FORMS in a position. Beside a vowel, a base line rises toward it. */
+export const POSITIONAL_FORMS: Record<ConsonantPosition, Partial<Record<string, Form[]>>> = {
+  beside: {
+    ㄱ: [[SWEEPING_GIYEOK], [UPRIGHT_GIYEOK]],
+    ㄴ: [['M0 0 L0 1 Q.55 1 1 .94']],
+    ㄷ: [['M0 0 L.88 0', 'M0 0 L0 1 Q.55 1 1 .95']],
+    ㄹ: [['M0 0 L.88 0 L.88 .48', 'M0 .48 L.88 .48', 'M0 .48 L0 1 Q.55 1 1 .96']],
+    ㅋ: [SWEEPING_KIEUK, UPRIGHT_KIEUK],
+    ㅌ: [['M0 0 L.88 0', 'M0 .48 L.84 .48', 'M0 0 L0 1 Q.55 1 1 .96']],
+  },
+  above: {
+    ㄱ: [[LEANING_GIYEOK], [SWEEPING_GIYEOK]],
+    ㅋ: [LEANING_KIEUK, SWEEPING_KIEUK],
+  },
+  below: {},
+};
+
+/** Counter-clockwise from the top. Quadratic segments have a closed-form length, unlike arcs. */
+export const CIRCLE =
+  'M.5 0 Q.293 0 .146 .146 Q0 .293 0 .5 Q0 .707 .146 .854 Q.293 1 .5 1 ' +
+  'Q.707 1 .854 .854 Q1 .707 1 .5 Q1 .293 .854 .146 Q.707 0 .5 0';
+
+/** The tick of ㅊ and ㅎ drawn →, ↘ and ↓, in a box whose bottom edge is the bar. */
+export const TICK_FORMS: Form[] = [['M.3 0 L.7 0'], ['M.38 -.2 L.62 .6'], ['M.5 -.2 L.5 1']];

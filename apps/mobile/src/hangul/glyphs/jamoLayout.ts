@@ -1,0 +1,71 @@
+// Positions of a jamo that is written alone, centred in the unit box.
+import type { Box } from '../geometry';
+import { splitJamo } from '../jamo';
+import {
+  type BarPlacement,
+  type BarShape,
+  type BarType,
+  getVowelShape,
+  type StemPlacement,
+  type StemShape,
+  type StemType,
+  type VowelPlacement,
+} from './vowels';
+
+const BASIC_SLOT: Box = { left: 0.25, top: 0.26, right: 0.75, bottom: 0.74 };
+const TICKED_SLOT: Box = { left: 0.26, top: 0.2, right: 0.74, bottom: 0.8 };
+const PAIR_SLOT: Box = { left: 0.17, top: 0.29, right: 0.83, bottom: 0.71 };
+
+const BAR_Y: Record<BarType, number> = { ㅗ: 0.65, ㅜ: 0.34, ㅡ: 0.5 };
+const MIXED_BAR_Y: Record<BarType, number> = { ㅗ: 0.63, ㅜ: 0.48, ㅡ: 0.57 };
+
+const STEM_COLUMNS: Record<StemType, number[]> = {
+  ㅏ: [0.42],
+  ㅐ: [0.38, 0.62],
+  ㅓ: [0.58],
+  ㅔ: [0.5, 0.69],
+  ㅣ: [0.5],
+};
+
+const MIXED_STEM_COLUMNS: Record<StemType, number[]> = {
+  ㅏ: [0.67],
+  ㅐ: [0.62, 0.81],
+  ㅓ: [0.75],
+  ㅔ: [0.66, 0.82],
+  ㅣ: [0.74],
+};
+
+export function getSingleConsonantSlot(consonant: string): Box {
+  if (splitJamo(consonant).length > 1) return PAIR_SLOT;
+  return 'ㅊㅎ'.includes(consonant) ? TICKED_SLOT : BASIC_SLOT;
+}
+
+function placeBar(bar: BarShape, stem?: StemShape): BarPlacement {
+  const left = 0.18;
+  const right = stem ? MIXED_STEM_COLUMNS[stem.type][0] - 0.09 : 1 - left;
+  return {
+    ...bar,
+    left,
+    right,
+    y: (stem ? MIXED_BAR_Y : BAR_Y)[bar.type],
+    tickCenterX: (left + right) / 2,
+    maxTickLength: stem ? 0.26 : 0.33,
+  };
+}
+
+function placeStem(stem: StemShape, bar?: BarShape): StemPlacement {
+  return {
+    ...stem,
+    columns: (bar ? MIXED_STEM_COLUMNS : STEM_COLUMNS)[stem.type],
+    top: 0.18,
+    bottom: 0.82,
+    tickCenterY: bar?.type === 'ㅜ' ? 0.62 : 0.5,
+    tickSpacing: 0.21,
+    maxTickLength: bar ? 0.17 : 0.22,
+  };
+}
+
+export function placeSingleVowel(vowel: string): VowelPlacement {
+  const { bar, stem } = getVowelShape(vowel);
+  return { bar: bar && placeBar(bar, stem), stem: stem && placeStem(stem, bar) };
+}

@@ -1,0 +1,148 @@
+// A vowel has a bar (its long horizontal stroke), one or two stems (long vertical strokes), or both.
+// Ticks are the short strokes attached to them.
+import { interpolate, type Point } from '../geometry';
+import { splitJamo } from '../jamo';
+import type { Form } from './form';
+import { createLinePath } from './path';
+
+export type BarType = 'ㅗ' | 'ㅜ' | 'ㅡ';
+export type StemType = 'ㅏ' | 'ㅐ' | 'ㅓ' | 'ㅔ' | 'ㅣ';
+
+export interface BarShape {
+  type: BarType;
+  tickCount: number;
+}
+
+export interface StemShape {
+  type: StemType;
+  tickCount: number;
+}
+
+export interface VowelShape {
+  bar?: BarShape;
+  stem?: StemShape;
+}
+
+export interface BarPlacement extends BarShape {
+  left: number;
+  right: number;
+  y: number;
+  tickCenterX: number;
+  maxTickLength: number;
+}
+
+export interface StemPlacement extends StemShape {
+  /** The x of each stem, from left to right. */
+  columns: number[];
+  top: number;
+  bottom: number;
+  tickCenterY: number;
+  tickSpacing: number;
+  maxTickLength: number;
+}
+
+export interface VowelPlacement {
+  bar?: BarPlacement;
+  stem?: StemPlacement;
+}
+
+const BAR_SHAPES: Partial<Record<string, BarShape>> = {
+  ㅗ: { type: 'ㅗ', tickCount: 1 },
+  ㅛ: { type: 'ㅗ', tickCount: 2 },
+  ㅜ: { type: 'ㅜ', tickCount: 1 },
+  ㅠ: { type: 'ㅜ', tickCount: 2 },
+  ㅡ: { type: 'ㅡ', tickCount: 0 },
+};
+
+const STEM_SHAPES: Partial<Record<string, StemShape>> = {
+  ㅏ: { type: 'ㅏ', tickCount: 1 },
+  ㅑ: { type: 'ㅏ', tickCount: 2 },
+  ㅐ: { type: 'ㅐ', tickCount: 1 },
+  ㅒ: { type: 'ㅐ', tickCount: 2 },
+  ㅓ: { type: 'ㅓ', tickCount: 1 },
+  ㅕ: { type: 'ㅓ', tickCount: 2 },
+  ㅔ: { type: 'ㅔ', tickCount: 1 },
+  ㅖ: { type: 'ㅔ', tickCount: 2 },
+  ㅣ: { type: 'ㅣ', tickCount: 0 },
+};
+
+const UP = { x: 0, y: -1 };
+const DOWN = { x: 0, y: 1 };
+const LEFT = { x: -1, y: 0 };
+
+/** The distance that a tick keeps from the centre line of a consonant. */
+const TICK_CLEARANCE = 0.072;
+const BAR_TICK_SPACING = 0.25;
+/** The fraction by which the first of two stems is shorter at each end. */
+const INNER_STEM_INSET = 0.04;
+
+export function getVowelShape(vowel: string): VowelShape {
+  const parts = splitJamo(vowel);
+  return { bar: BAR_SHAPES[parts[0]], stem: STEM_SHAPES[parts[parts.length - 1]] };
+}
+
+function getTickPositions(tickCount: number, center: number, spacing: number): number[] {
+  const first = center - (spacing * (tickCount - 1)) / 2;
+  return Array.from({ length: tickCount }, (_, index) => first + index * spacing);
+}
+
+/** Returns how far ticks can extend from all anchors along direction and stay clear of obstacles. */
+function getFreeLength(anchors: Point[], direction: Point, obstacles: Point[]): number {
+  let length = Infinity;
+  for (const anchor of anchors) {
+    for (const { x, y } of obstacles) {
+      const along = (x - anchor.x) * direction.x + (y - anchor.y) * direction.y;
+      const across = (x - anchor.x) * direction.y - (y - anchor.y) * direction.x;
+      if (along > 0 && Math.abs(across) < TICK_CLEARANCE) {
+        length = Math.min(length, along - Math.sqrt(TICK_CLEARANCE ** 2 - across ** 2));
+      }
+    }
+  }
+  return length;
+}
+
+function drawBarPart(bar: BarPlacement, obstacles: Point[]): Form {
+  const { type, left, right, y, tickCount, tickCenterX, maxTickLength } = bar;
+  const barPath = createLinePath({ x: left, y }, { x: right, y });
+  const anchors = getTickPositions(tickCount, tickCenterX, BAR_TICK_SPACING).map((x) => ({ x, y }));
+  const freeLength = getFreeLength(anchors, type === 'ㅗ' ? UP : DOWN, obstacles);
+  const tickLength = Math.min(maxTickLength, freeLength);
+  return type === 'ㅗ'
+    ? [...anchors.map((end) => createLinePath({ x: end.x, y: y - tickLength }, end)), barPath]
+    : [
+        barPath,
+        ...anchors.map((start) => createLinePath(start, { x: start.x, y: y + tickLength })),
+      ];
+}
+
+function drawStems({ columns, top, bottom }: StemPlacement): string[] {
+  return columns.map((x, index) => {
+    const inset = index < columns.length - 1 ? INNER_STEM_INSET : 0;
+    return createLinePath(
+      { x, y: interpolate(top, bottom, inset) },
+      { x, y: interpolate(top, bottom, 1 - inset) },
+    );
+  });
+}
+
+function drawStemPart(stem: StemPlacement, obstacles: Point[]): Form {
+  const { type, columns, tickCount, tickCenterY, tickSpacing, maxTickLength } = stem;
+  const [x, secondX] = columns;
+  const stemPaths = drawStems(stem);
+  const anchors = getTickPositions(tickCount, tickCenterY, tickSpacing).map((y) => ({ x, y }));
+  if (type === 'ㅓ' || type === 'ㅔ') {
+    const startX = x - Math.min(maxTickLength, getFreeLength(anchors, LEFT, obstacles));
+    return [...anchors.map((end) => createLinePath({ x: startX, y: end.y }, end)), ...stemPaths];
+  }
+  const endX = type === 'ㅐ' ? secondX : x + maxTickLength;
+  const tickPaths = anchors.map((start) => createLinePath(start, { x: endX, y: start.y }));
+  return [stemPaths[0], ...tickPaths, ...stemPaths.slice(1)];
+}
+
+/** Returns the strokes of a vowel. Its ticks stop short of obstacles, the points of the consonants. */
+export function drawVowel({ bar, stem }: VowelPlacement, obstacles: Point[]): Form {
+  return [
+    ...(bar ? drawBarPart(bar, obstacles) : []),
+    ...(stem ? drawStemPart(stem, obstacles) : []),
+  ];
+}
