@@ -1,0 +1,5 @@
+/** In a web bundle, Metro resolves an asset import to its URL. */
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}
