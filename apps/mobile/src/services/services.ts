@@ -1,9 +1,8 @@
-import { createContext, useContext } from 'react';
-
 import type { ApiTransport } from './apiTransport';
 import type { Billing } from './billing';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
+import { createRequiredContext } from './context';
 import type { FileStorage } from './fileStorage';
 import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
@@ -37,10 +36,4 @@ export interface Services {
   viewCapture: ViewCapture;
 }
 
-export const ServicesContext = createContext<Services | null>(null);
-
-export function useServices(): Services {
-  const services = useContext(ServicesContext);
-  if (!services) throw new Error('useServices requires a ServicesContext provider');
-  return services;
-}
+export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');

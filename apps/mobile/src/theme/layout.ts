@@ -27,3 +27,6 @@ export const panelStyle = {
 } as const satisfies ViewStyle;
 
 export const pressedStyle = { opacity: 0.6 } as const satisfies ViewStyle;
+
+/** Stops a subtree from mirroring. Pass it in the style array, outside StyleSheet.create. */
+export const ltrStyle = { direction: 'ltr' } as const satisfies ViewStyle;
