@@ -1,0 +1,59 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Icon } from './Icon';
+import { useTextDirection } from '../locales/useLanguage';
+import { colors, ltrStyle, sizes, spacing } from '../theme';
+
+interface Props {
+  /** Called when the row is swiped open. The row closes when the promise settles. */
+  onDelete(): Promise<void>;
+  children: ReactNode;
+}
+
+function renderDeleteMark(): ReactNode {
+  return (
+    <View style={styles.deleteMark}>
+      <Icon icon={Trash} color="onPrimary" size={26} />
+    </View>
+  );
+}
+
+/** A row that is swiped from its trailing edge. The caller provides the accessibility action. */
+export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
+  const direction = useTextDirection();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  async function deleteRow(): Promise<void> {
+    await onDelete();
+    swipeableRef.current?.close();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      renderLeftActions={direction === 'rtl' ? renderDeleteMark : undefined}
+      renderRightActions={direction === 'ltr' ? renderDeleteMark : undefined}
+      onSwipeableWillOpen={deleteRow}
+      // Swipeable measures its actions from the left edge.
+      containerStyle={[styles.container, ltrStyle]}
+      childrenContainerStyle={{ direction }}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { overflow: 'visible' },
+  deleteMark: {
+    width: 80,
+    margin: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: sizes.radius,
+    backgroundColor: colors.error,
+  },
+});
