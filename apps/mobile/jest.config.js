@@ -20,6 +20,11 @@ function createProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     testMatch,
     resolver: 'react-native-worklets/jest/resolver.js',
+    // Metro bundles this component's source. Jest would load a build whose callbacks are no worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },

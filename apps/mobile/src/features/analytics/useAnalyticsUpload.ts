@@ -1,0 +1,1 @@
+export function useAnalyticsUpload(): void {}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function SampleCardFan(_props: { width: number }): ReactNode {
+  return null;
+}

@@ -1,0 +1,47 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CardStatusBadge } from './CardStatusBadge';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { formatDate, getLocalDate } from '../../locales/dates';
+import { useLanguage } from '../../locales/useLanguage';
+import { useNow } from '../../services/useNow';
+import { spacing } from '../../theme';
+import { CardThumbnail } from '../card-maker/CardThumbnail';
+import type { Card } from '../cards/card';
+import { useCardTitle } from '../cards/cardHooks';
+
+/** A card's thumbnail, title, occasion, date and status. */
+export function CardSummary({ card }: { card: Card }): ReactNode {
+  const { t } = useTranslation(['home', 'cards']);
+  const language = useLanguage();
+  const title = useCardTitle(card);
+  const now = useNow();
+  const updatedAt = new Date(card.updatedAt);
+  const isToday = getLocalDate(updatedAt) === getLocalDate(now);
+
+  return (
+    <View style={styles.summary}>
+      <CardThumbnail cardId={card.id} width={70} height={88} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" numberOfLines={3}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {t(`cards:occasions.${card.occasion}`)} ·{' '}
+          {isToday ? t('today') : formatDate(updatedAt, now, language)}
+        </AppText>
+        <CardStatusBadge card={card} />
+      </View>
+      <Icon icon={ChevronRight} color="textMuted" isDirectional />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.sm + 2 },
+  text: { flex: 1, gap: 2 },
+});

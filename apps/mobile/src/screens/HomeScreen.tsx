@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Button } from '../components/Button';
+import { Screen } from '../components/Screen';
+import { StateView } from '../components/StateView';
+import { useTrackEvent } from '../features/analytics/analyticsStore';
+import { useCardIds, useCardRepository } from '../features/cards/cardHooks';
+import { CardRow } from '../features/home/CardRow';
+import { HomeHeader } from '../features/home/HomeHeader';
+import { HomeSummary } from '../features/home/HomeSummary';
+import { useSettingsStore } from '../features/settings/settingsStore';
+import { spacing } from '../theme';
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const cards = useCardRepository();
+  const cardIds = useCardIds();
+  const settings = useSettingsStore((state) => state.settings);
+  const trackEvent = useTrackEvent();
+
+  function startCard(): void {
+    const cardId = cards.createDraft({
+      sourceLang: settings.uiLang,
+      senderName: settings.senderName,
+    });
+    trackEvent('card_created');
+    navigation.navigate('Write', { cardId });
+  }
+
+  return (
+    <Screen
+      header={<HomeHeader />}
+      footer={<Button icon={PenLine} label={t('newCard')} onPress={startCard} />}
+      isScrollable={false}
+      contentStyle={styles.content}
+    >
+      <FlatList
+        data={cardIds}
+        keyExtractor={(cardId) => cardId}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <CardRow cardId={item} />
+          </View>
+        )}
+        ListHeaderComponent={HomeSummary}
+        ListEmptyComponent={
+          <StateView pose="standing" title={t('emptyTitle')} message={t('empty')} />
+        }
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: 0 },
+  list: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  row: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,6 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+export function PracticeScreen(_props: StaticScreenProps<{ cardId: string }>): ReactNode {
+  return null;
+}
