@@ -111,11 +111,11 @@ const SLEEPING_ROWS = [
 
 const PUZZLED_ROWS = [
   '.........KKKKKK......RRRR.',
-  '...L...KKDDDDDDKK...RR..RR',
-  '..LL..KDDDDDDDDDDK......RR',
-  '..LL.KDDDDDDDDWWWDK....RR.',
-  '.....KDDWWDDDDWKWDK...RR..',
-  '.....KDDWKDDDDWWWDK.......',
+  '.......KKDDDDDDKK...RR..RR',
+  '......KDDDDDDDDDDK......RR',
+  '.....KDDDDDDDDDDDDK....RR.',
+  '.....KDDWKDDDDWKDDK...RR..',
+  '.....KDDWWDDDDWWDDK.......',
   '.....KDDDDDYYDDDDDK...RR..',
   '.....KDPPDYYYYDPPDK.......',
   'KK...KDDDDDYYDDDKKKK......',

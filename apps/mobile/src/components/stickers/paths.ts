@@ -27,8 +27,8 @@ const STAR_TEMPLATE = 'M0 -50L16 -20L50 -14L26 11L31 45L0 30L-31 45L-26 11L-50 -
 const SPARKLE_TEMPLATE = 'M0 -55Q6 -6 50 0Q6 6 0 55Q-6 6 -50 0Q-6 -6 0 -55Z';
 const CLOUD_TEMPLATE = 'M-28 30C-57 30 -57 -8 -31 -10C-31 -43 17 -45 24 -15C59 -19 61 30 31 30Z';
 
-function formatPoint(point: Point): string {
-  return point.map((coordinate) => Math.round(coordinate * 100) / 100).join(' ');
+function formatPoint(x: number, y: number): string {
+  return `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
 }
 
 /** Returns the point at radius from (x, y). angle is in degrees, clockwise from the top. */
@@ -47,10 +47,10 @@ export function transformPath(
   return path.replace(COORDINATE_PAIR, (_pair, pathX: string, pathY: string) => {
     const scaledX = Number(pathX) * scale;
     const scaledY = Number(pathY) * scaleY;
-    return formatPoint([
+    return formatPoint(
       x + scaledX * cosine - scaledY * sine,
       y + scaledX * sine + scaledY * cosine,
-    ]);
+    );
   });
 }
 
@@ -65,7 +65,7 @@ export function repeatPath(count: number, createPath: (index: number) => string)
 }
 
 export function createPolyline(points: readonly Point[]): string {
-  return `M${points.map(formatPoint).join('L')}`;
+  return `M${points.map(([x, y]) => formatPoint(x, y)).join('L')}`;
 }
 
 export function createEllipse(
@@ -129,11 +129,11 @@ export function createScallop(
   // A cubic curve rises three quarters of the way to its control points.
   const controlY = endY - lobeHeight / 0.75;
   const controlX = Math.max(endX * 0.8, lobeHeight * 1.1);
-  const lobe = `C${formatPoint([-controlX, controlY])} ${formatPoint([controlX, controlY])} ${formatPoint([endX, endY])}`;
+  const lobe = `C${formatPoint(-controlX, controlY)} ${formatPoint(controlX, controlY)} ${formatPoint(endX, endY)}`;
   const lobes = repeatPath(lobeCount, (index) =>
     transformPath(lobe, { x, y, rotation: index * lobeAngle }),
   );
-  return `M${formatPoint([x - endX, y + endY])}${lobes}Z`;
+  return `M${formatPoint(x - endX, y + endY)}${lobes}Z`;
 }
 
 export function createFlower(x: number, y: number, width: number, rotation = 0): string {

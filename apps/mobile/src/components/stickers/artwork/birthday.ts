@@ -1,4 +1,4 @@
-import { type ArtworkSet, drawFace, drawHighlight, drawRibbon } from './parts';
+import { type ArtworkSet, drawBacking, drawFace, drawHighlight, drawRibbon } from './parts';
 import { palette } from '../palette';
 import {
   createCircle,
@@ -52,6 +52,7 @@ export const BIRTHDAY_ARTWORK = {
     ...drawFace(50, 49, palette.coral),
   ],
   balloons: () => [
+    drawBacking('M28 40H72L66 66L50 84L32 68Z'),
     strokePath('M32 64Q36 78 50 83Q58 88 52 95M69 58Q64 74 50 83Q42 88 42 94', 3),
     outlinePath('M70 51l4 8h-10Z', palette.blue, 3),
     outlinePath(createEllipse(70, 28, 41, 47, 10), palette.blue),
@@ -94,6 +95,7 @@ export const BIRTHDAY_ARTWORK = {
     outlinePath(createCircle(50, 16, 17), palette.coral, 3.5),
   ],
   'party-popper': () => [
+    drawBacking('M33 18L54 12L80 20L90 51L81 70L60 72L28 40Z'),
     fillPath(POPPER_PATH, palette.yellow),
     fillPath('M22 54L46 78L37 81L19 63ZM15 72L28 85L20 88L12 80Z', palette.coral),
     strokePath(POPPER_PATH),

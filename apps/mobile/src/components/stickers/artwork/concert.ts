@@ -1,4 +1,4 @@
-import { type ArtworkSet, drawHighlight } from './parts';
+import { type ArtworkSet, drawBacking, drawHighlight } from './parts';
 import { palette } from '../palette';
 import {
   createCircle,
@@ -21,6 +21,7 @@ export const CONCERT_ARTWORK = {
     fillPath(createCircle(50, 74, 8), palette.ink),
   ],
   'music-note': () => [
+    drawBacking('M38 38L82 28V64L38 76Z'),
     strokePath('M38 74V22l44-10v52'),
     outlinePath('M38 22l44-10v16L38 38Z', palette.mint),
     outlinePath(createEllipse(25, 76, 26, 22) + createEllipse(69, 66, 26, 22), palette.mint),
@@ -48,6 +49,7 @@ export const CONCERT_ARTWORK = {
     strokePath('M79 38v24', 3, palette.white),
   ],
   headphones: () => [
+    drawBacking(createEllipse(50, 48, 68, 60)),
     outlinePath('M12 58C6 -6 94 -6 88 58H78C82 8 18 8 22 58Z', palette.lavender),
     outlinePath(mirrorPath(createRectangle(15, 69, 20, 28, 10), 50), palette.lavender),
     outlinePath(mirrorPath(createRectangle(26, 69, 14, 40, 7), 50), palette.palePink),
@@ -72,6 +74,7 @@ export const CONCERT_ARTWORK = {
     fillPath(mirrorPath(createCircle(15, 72, 4) + createCircle(41, 74, 4), 50), palette.ink),
   ],
   trophy: () => [
+    drawBacking('M10 20H90L70 48H30Z'),
     strokePath(mirrorPath('M26 20L10 20C8 38 16 47 31 48', 50)),
     outlinePath('M44 58H56L59 78H41Z', palette.yellow),
     outlinePath('M25 10H75V32C75 54 62 63 50 63C38 63 25 54 25 32Z', palette.yellow),
@@ -108,6 +111,7 @@ export const CONCERT_ARTWORK = {
     outlinePath(createHeart(50, 41, 31), palette.coral, 3),
   ],
   megaphone: () => [
+    drawBacking('M70 30H92L95 51L92 72H70Z'),
     outlinePath('M24 62L30 85Q36 89 42 83L38 62Z', palette.cream),
     outlinePath(createRectangle(17, 52, 22, 26, 9), palette.coral),
     outlinePath('M24 39Q50 36 66 19V83Q50 68 24 65Z', palette.yellow),
@@ -116,6 +120,7 @@ export const CONCERT_ARTWORK = {
     fillPath(createHeart(46, 53, 17), palette.white),
   ],
   moon: () => [
+    drawBacking('M40 20L72 24L80 70L40 80Z'),
     outlinePath(
       'M46 8C20 12 6 32 8 54C11 80 34 94 56 92C72 90 84 81 90 67C54 78 28 44 46 8Z',
       palette.paleYellow,
@@ -133,6 +138,7 @@ export const CONCERT_ARTWORK = {
     strokePath('M63 41q2 3 5 1', 2.5),
   ],
   lightning: () => [
+    drawBacking(createCircle(69, 66, 12)),
     outlinePath('M42 6H72L58 38H82L36 94L45 56H20Z', palette.yellow),
     drawHighlight('M46 16l-7 16'),
     outlinePath(createSparkle(79, 76, 20) + createSparkle(16, 22, 16), palette.pink, 3),

@@ -1,4 +1,4 @@
-import { type ArtworkSet, drawFace, drawHighlight, drawRibbon } from './parts';
+import { type ArtworkSet, drawBacking, drawFace, drawHighlight, drawRibbon } from './parts';
 import { palette } from '../palette';
 import {
   createCircle,
@@ -42,16 +42,23 @@ export const LOVE_ARTWORK = {
     outlinePath(createHeart(50, 57, 26), palette.coral, 3),
   ],
   'finger-heart': () => [
-    outlinePath('M42 62L57 35C62 26 75 32 70 42L61 60Z', palette.peach, 3.5),
+    drawBacking(createRectangle(49, 28, 40, 28)),
+    outlinePath('M52 64L30 42C23 34 34 24 42 32L66 56Z', palette.peach, 3.5),
     outlinePath(
-      'M36 89C27 81 29 69 36 61L33 42C32 31 45 29 47 39L52 55L69 55C77 55 77 66 70 66C78 67 77 77 69 77C75 79 72 86 66 86L61 89Z',
+      'M50 54L68 53C77 53 78 64 70 65C79 66 78 76 69 76C76 78 73 86 66 86L61 89H40Z',
       palette.peach,
       3.5,
     ),
-    strokePath('M70 66H57q-5-1-5-6M69 77H58q-5-1-4-7', 2.8),
-    outlinePath(createRectangle(48, 91, 34, 10, 4), palette.lavender, 3.5),
-    outlinePath(createHeart(49, 15, 25, -8), palette.coral, 3.5),
-    strokePath('M27 14l-6-3M27 23l-6 2M71 11l6-3M72 20l6 1', 3),
+    strokePath('M70 65H58M69 76H57', 2.8),
+    outlinePath(
+      'M37 88C26 80 28 68 35 58L54 33C61 25 72 33 66 42L52 62Q52 72 46 76',
+      palette.peach,
+      3.5,
+    ),
+    fillPath(createEllipse(58, 39, 6, 8, 35), palette.pink),
+    outlinePath(createRectangle(49, 90, 34, 10, 4), palette.lavender, 3.5),
+    outlinePath(createHeart(48, 14, 24), palette.coral, 3.5),
+    strokePath(mirrorPath('M28 10L22 7M28 19L22 20', 48), 3),
   ],
   'two-hearts': () => [
     outlinePath(createHeart(39, 42, 66, -14), palette.pink),
@@ -60,6 +67,7 @@ export const LOVE_ARTWORK = {
     drawHighlight('M56 55q2-3 6-3'),
   ],
   'winged-heart': () => [
+    drawBacking(createEllipse(50, 34, 44, 24)),
     outlinePath(
       mirrorPath('M32 42C26 30 14 30 5 25C2 35 5 42 11 45C7 52 13 58 20 57C20 65 30 66 36 62Z', 50),
       palette.paleBlue,
@@ -78,6 +86,7 @@ export const LOVE_ARTWORK = {
     },
   ],
   cherries: () => [
+    drawBacking('M29 60L56 16L71 74Z'),
     strokePath('M29 56Q38 30 56 16Q58 40 70 60'),
     outlinePath('M56 16C64 2 82 4 90 14C80 28 64 27 56 16Z', palette.mint),
     outlinePath(createCircle(28, 69, 39), palette.coral),
@@ -104,6 +113,7 @@ export const LOVE_ARTWORK = {
     ...drawFace(50, 54),
   ],
   tulip: () => [
+    drawBacking(createRectangle(50, 64, 40, 24)),
     strokePath('M50 54V93'),
     outlinePath(mirrorPath('M50 93C30 93 19 80 18 62C36 63 48 75 50 93Z', 50), palette.mint),
     outlinePath('M36 24Q41 12 50 6Q59 12 64 24L50 44Z', palette.rose),
@@ -113,7 +123,7 @@ export const LOVE_ARTWORK = {
   ],
   bouquet: () => [
     outlinePath(mirrorPath('M28 36C14 34 9 24 10 15C22 15 31 23 28 36Z', 50), palette.mint, 3),
-    outlinePath('M15 40L50 28L85 40L56 76L65 94H35L44 76Z', palette.paleLavender),
+    outlinePath('M13 44L50 26L87 44L56 76L65 94H35L44 76Z', palette.mint, 3.5),
     outlinePath(createFlower(50, 21, 33), palette.yellow, 3),
     outlinePath(createFlower(34, 39, 33, 20), palette.pink, 3),
     outlinePath(createFlower(66, 39, 33, -20), palette.white, 3),
@@ -124,18 +134,28 @@ export const LOVE_ARTWORK = {
     ...drawRibbon(50, 76, palette.coral),
   ],
   clover: () => [
-    strokePath('M50 48Q50 80 62 94'),
+    strokePath('M50 48Q48 80 60 94'),
     outlinePath(
       repeatPath(4, (index) =>
-        transformPath(createHeart(0, -21, 44), { x: 50, y: 45, rotation: 45 + index * 90 }),
+        transformPath('M0 0C-34 -26 -14 -50 0 -34C14 -50 34 -26 0 0Z', {
+          x: 50,
+          y: 46,
+          scale: 1.1,
+          rotation: 45 + index * 90,
+        }),
       ),
       palette.mint,
+      3.5,
     ),
-    strokePath('M40 35L60 55M60 35L40 55', 3, palette.green),
-    outlinePath(createCircle(50, 45, 4), palette.ink),
-    drawHighlight('M33 19q2-4 6-4'),
+    fillPath(
+      repeatPath(4, (index) =>
+        transformPath(createHeart(0, -21, 15), { x: 50, y: 46, rotation: 45 + index * 90 }),
+      ),
+      palette.paleMint,
+    ),
   ],
   rainbow: () => [
+    drawBacking(createRectangle(50, 66, 30, 34)),
     outlinePath('M10 64C10 6 90 6 90 64H79C79 21 21 21 21 64Z', palette.coral, 3.5),
     outlinePath('M21 64C21 21 79 21 79 64H69C69 35 31 35 31 64Z', palette.yellow, 3.5),
     outlinePath('M31 64C31 35 69 35 69 64H59C59 49 41 49 41 64Z', palette.blue, 3.5),

@@ -1,4 +1,4 @@
-import type { ArtworkSet } from './parts';
+import { type ArtworkSet, drawBacking } from './parts';
 import { MASCOT_PALETTE, MASCOT_SPRITES, type MascotPose } from '../../pixel/mascotSprites';
 import { getSpritePaths } from '../../pixel/sprite';
 import { palette } from '../palette';
@@ -13,12 +13,17 @@ import {
 } from '../paths';
 import { fillPath, outlinePath, type Shape, strokePath } from '../shapes';
 
-const { D: HEAD_COLOR, B: WING_COLOR, T: TAIL_COLOR, P: CHEEK_COLOR } = MASCOT_PALETTE;
+const {
+  D: HEAD_COLOR,
+  B: WING_COLOR,
+  T: TAIL_COLOR,
+  P: CHEEK_COLOR,
+  Y: FOOT_COLOR,
+} = MASCOT_PALETTE;
 
 const SPRITE_PLACEMENT = { x: 4.5, y: 15, pixelSize: 3.5 };
-const BODY_PATH = 'M50 22C72 22 81 38 81 58C81 79 68 88 50 88C32 88 19 79 19 58C19 38 28 22 50 22Z';
-const FOLDED_WING_PATH = 'M19 58C28 56 37 66 37 74C28 79 16 72 19 58Z';
-const RAISED_WING_PATH = 'M23 68C10 67 4 55 5 44C16 45 25 54 23 68Z';
+const BODY_PATH = 'M52 21C69 21 77 33 77 50C77 72 68 83 51 83C34 83 24 73 26 54C27 35 34 21 52 21Z';
+const BELLY_PATH = 'M44 60Q60 50 77 56C75 74 66 83 51 83Q34 83 28 70Z';
 
 function drawPixelMascot(pose: MascotPose): Shape[] {
   const spritePaths = getSpritePaths(MASCOT_SPRITES[pose], SPRITE_PLACEMENT);
@@ -27,65 +32,66 @@ function drawPixelMascot(pose: MascotPose): Shape[] {
   return [silhouette, ...spritePaths.map(({ path, color }) => fillPath(path, color))];
 }
 
-/** Returns the magpie from the front, without wings. */
+/** Returns the magpie in the outlined style of the other stickers, facing right. */
 function drawMagpie(eyes: 'open' | 'smiling'): Shape[] {
+  const faceX = 57;
   const openEyes = [
-    fillPath(mirrorPath(createCircle(37, 43, 11), 50), palette.white),
-    fillPath(mirrorPath(createCircle(38, 43.5, 6.5), 50), palette.ink),
+    fillPath(mirrorPath(createCircle(47, 39, 10), faceX), palette.white),
+    fillPath(mirrorPath(createCircle(47.6, 39.3, 6.6), faceX), palette.ink),
   ];
-  const smilingEyes = [strokePath(mirrorPath('M32 45Q37 38 42 45', 50), 3, palette.white)];
+  const smilingEyes = [strokePath(mirrorPath('M43 41Q47 35 51 41', faceX), 2.8, palette.white)];
   return [
-    outlinePath('M28 72L7 77Q8 85 15 88L34 82Z', TAIL_COLOR, 3.5),
-    outlinePath(mirrorPath(createEllipse(40, 90, 14, 8), 50), palette.yellow, 3),
+    outlinePath('M32 62L17 29Q9 26 8 34L26 68Z', WING_COLOR, 3.5),
+    outlinePath('M32 66L9 42Q2 44 4 51L30 75Z', TAIL_COLOR, 3.5),
+    strokePath('M44 83V93M39 93H49M59 83V93M54 93H64', 3.5, FOOT_COLOR),
     fillPath(BODY_PATH, HEAD_COLOR),
-    fillPath('M22 73C28 54 72 54 78 73C72 93 28 93 22 73Z', palette.white),
+    fillPath(BELLY_PATH, palette.white),
     strokePath(BODY_PATH),
+    outlinePath('M36 53C52 53 52 76 22 74Q23 56 36 53Z', WING_COLOR, 3),
+    outlinePath('M36 53Q45 53 46 62Q36 65 28 58Q31 54 36 53Z', palette.white, 2.5),
     ...(eyes === 'open' ? openEyes : smilingEyes),
-    fillPath(mirrorPath(createEllipse(29, 52, 9, 5.5), 50), CHEEK_COLOR),
-    outlinePath('M43 49Q50 43 57 49L50 56Z', palette.yellow, 2),
+    fillPath(createEllipse(41, 47, 8, 5) + createEllipse(71, 47, 6.5, 5), CHEEK_COLOR),
+    outlinePath('M52 45Q58 40 64 45L59 52Z', palette.yellow, 2),
   ];
-}
-
-function drawWings(leftWingPath: string): Shape {
-  return outlinePath(mirrorPath(leftWingPath, 50), WING_COLOR, 3.5);
 }
 
 export const MASCOT_ARTWORK = {
   'mascot-heart': () => [
     ...drawMagpie('smiling'),
-    outlinePath(createHeart(50, 74, 35), palette.coral, 3.5),
-    drawWings(FOLDED_WING_PATH),
-    outlinePath(createHeart(81, 17, 20, 18) + createHeart(20, 17, 14, -18), palette.pink, 3),
+    outlinePath(createHeart(76, 70, 36, 14), palette.coral, 3.5),
+    outlinePath(createHeart(82, 19, 20, 18), palette.pink, 3),
   ],
   'mascot-party': () => [
     ...drawMagpie('smiling'),
-    drawWings(RAISED_WING_PATH),
-    outlinePath('M53 7L65 27Q51 33 37 26Z', palette.pink, 3.5),
-    outlinePath(createCircle(53, 7, 9), palette.yellow, 3),
-    outlinePath(mirrorPath('M50 67L39 61L39 73Z', 50), palette.coral, 2.5),
-    outlinePath(createSparkle(17, 22, 17) + createSparkle(84, 22, 17), palette.yellow, 2.5),
+    outlinePath('M49 7L64 24Q53 31 39 27Z', palette.pink, 3.5),
+    outlinePath(createCircle(49, 6, 9), palette.yellow, 3),
+    strokePath('M85 66V58', 3),
+    outlinePath('M85 46q8 10 0 12q-8-2 0-12Z', palette.yellow, 2.5),
+    outlinePath(createRectangle(81, 76, 30, 20, 4), palette.cream, 3),
+    outlinePath(`M66 72q0-7 6-7H90q6 0 6 7${'q-5 7-10 0'.repeat(3)}Z`, palette.pink, 3),
   ],
   'mascot-light-stick': () => [
+    drawBacking(createRectangle(76, 40, 16, 40)),
+    outlinePath('M83 30L90 31L85 64L78 63Z', palette.white, 3),
+    outlinePath(createCircle(85, 19, 23), palette.lavender, 3.5),
+    fillPath(createHeart(85, 20, 12, 8), palette.white),
+    outlinePath(createEllipse(80, 62, 22, 13, -30), WING_COLOR, 3),
     ...drawMagpie('open'),
-    outlinePath(mirrorPath('M11 28L18 27L22 58L15 59Z', 50), palette.white, 3),
-    outlinePath(mirrorPath(createCircle(15, 19, 23), 50), palette.lavender, 3.5),
-    fillPath(mirrorPath(createHeart(15, 20, 12), 50), palette.white),
-    drawWings('M25 71C12 71 8 60 12 50C22 50 29 58 25 71Z'),
   ],
   'mascot-letter': () => [
     ...drawMagpie('open'),
-    outlinePath(createRectangle(50, 73, 40, 25, 3), palette.cream, 3),
-    strokePath('M31 62L50 75L69 62', 2.5),
-    outlinePath(createHeart(50, 75, 12), palette.coral, 2),
-    drawWings(FOLDED_WING_PATH),
-    outlinePath(createFlower(70, 24, 26), palette.pink, 3),
-    fillPath(createCircle(70, 24, 8), palette.cream),
+    outlinePath(createRectangle(76, 68, 38, 26, 3), palette.cream, 3),
+    strokePath('M58 57L76 70L94 57', 2.5),
+    outlinePath(createHeart(76, 70, 12), palette.coral, 2),
+    outlinePath(createFlower(36, 22, 25), palette.pink, 3),
+    fillPath(createCircle(36, 22, 8), palette.cream),
   ],
   'mascot-headphones': () => [
+    outlinePath(createRectangle(79, 41, 12, 20, 6), palette.pink, 3),
     ...drawMagpie('smiling'),
-    drawWings(FOLDED_WING_PATH),
-    outlinePath('M14 42C12 2 88 2 86 42H79C78 13 22 13 21 42Z', palette.pink, 3.5),
-    outlinePath(mirrorPath(createRectangle(16, 46, 15, 25, 7.5), 50), palette.pink, 3.5),
+    outlinePath('M27 34C28 5 78 5 81 32H75C70 14 36 14 34 34Z', palette.pink, 3),
+    outlinePath(createRectangle(29, 40, 14, 22, 7), palette.pink, 3),
+    outlinePath(createSparkle(87, 68, 17), palette.yellow, 2.5),
   ],
   'mascot-standing': () => drawPixelMascot('standing'),
   'mascot-flying': () => drawPixelMascot('flying'),

@@ -14,6 +14,11 @@ export function drawFace(x: number, y: number, cheekColor: string = palette.pink
   ];
 }
 
+/** Returns a white fill for a gap in the artwork that is too wide for the die-cut border. */
+export function drawBacking(path: string): Shape {
+  return fillPath(path, palette.white);
+}
+
 export function drawHighlight(path: string): Shape {
   return strokePath(path, 3.5, palette.white);
 }

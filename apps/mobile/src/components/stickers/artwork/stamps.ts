@@ -5,7 +5,6 @@ import {
   createFlower,
   createHeart,
   createRectangle,
-  createScallop,
   mirrorPath,
   repeatPath,
 } from '../paths';
@@ -29,10 +28,11 @@ function drawPostageStamp(color: string): Shape[] {
 export const STAMP_ARTWORK = {
   'stamp-heart': () => [
     ...drawPostageStamp(palette.palePink),
-    outlinePath(createHeart(50, 45, 36), palette.coral, 3),
+    outlinePath(createHeart(50, 43, 36), palette.coral, 3),
     strokePath(
-      repeatPath(3, (index) => `M56 ${64 + index * 6}q5-4 10 0t10 0t10 0t8 -1`),
+      repeatPath(2, (index) => `M32 ${67 + index * 7}${'q4.5-4 9 0q4.5 4 9 0'.repeat(2)}`),
       2,
+      palette.rose,
     ),
   ],
   'stamp-flower': () => [
@@ -43,10 +43,13 @@ export const STAMP_ARTWORK = {
     outlinePath(createCircle(50, 41, 10), palette.yellow, 2.5),
   ],
   'wax-seal': () => [
-    outlinePath(createScallop(50, 50, 76, 9, 7), palette.coral),
+    outlinePath(
+      'M48 9C60 4 68 13 76 17C88 22 87 34 91 44C97 57 87 65 83 74C78 87 66 86 56 91C43 96 36 86 26 83C13 79 14 66 10 57C4 44 13 37 16 27C21 13 37 13 48 9Z',
+      palette.coral,
+    ),
     outlinePath(createCircle(50, 50, 54), palette.red, 3),
     outlinePath(createHeart(50, 52, 30), palette.pink, 3),
-    drawHighlight('M20 34q4-8 11-13'),
+    drawHighlight('M21 35q3-9 11-13'),
   ],
   'gift-tag': () => [
     outlinePath('M38 22H62L76 38V88q0 6-6 6H30q-6 0-6-6V38Z', palette.cream),

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { type BackgroundId, getBackground } from './backgroundCatalog';
+import { type BackgroundId, getBackground, getBackgroundShapes } from './backgroundCatalog';
 import { PATTERN_WIDTH } from './tiling';
 import { ShapeGroup } from '../../../components/stickers/ShapeGroup';
 
@@ -18,9 +18,9 @@ export const CardBackground = memo(function CardBackground({
   width,
   height,
 }: CardBackgroundProps): ReactElement {
-  const { baseColor, drawShapes, isPattern } = getBackground(backgroundId);
-  // width is 0 until the parent has been measured.
-  const patternHeight = width > 0 ? (PATTERN_WIDTH * height) / width : 0;
+  const { baseColor, isPattern } = getBackground(backgroundId);
+  // Rounding gives every size of a format the same shapes. width is 0 until the parent is measured.
+  const patternHeight = width > 0 ? Math.round((PATTERN_WIDTH * height) / width) : 0;
   return (
     <View aria-hidden style={{ width, height, backgroundColor: baseColor }}>
       {isPattern && patternHeight > 0 && (
@@ -30,7 +30,7 @@ export const CardBackground = memo(function CardBackground({
           viewBox={`0 0 ${PATTERN_WIDTH} ${patternHeight}`}
           preserveAspectRatio="none"
         >
-          <ShapeGroup shapes={drawShapes(patternHeight)} />
+          <ShapeGroup shapes={getBackgroundShapes(backgroundId, patternHeight)} />
         </Svg>
       )}
     </View>

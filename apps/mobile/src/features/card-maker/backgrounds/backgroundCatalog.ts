@@ -70,7 +70,9 @@ export type PatternBackgroundId = keyof typeof PATTERNS;
 /** Card designs store these ids, so an id must never be renamed or removed. */
 export type BackgroundId = SolidBackgroundId | PatternBackgroundId;
 
-export interface Background extends Pattern {
+export interface Background {
+  /** The colour of a solid background, or the colour beneath a pattern, as #RRGGBB. */
+  baseColor: string;
   isPattern: boolean;
 }
 
@@ -86,6 +88,18 @@ export function isBackgroundId(value: string): value is BackgroundId {
 }
 
 export function getBackground(id: BackgroundId): Background {
-  if (isPatternId(id)) return { ...PATTERNS[id], isPattern: true };
-  return { baseColor: SOLID_COLORS[id], drawShapes: () => [], isPattern: false };
+  if (isPatternId(id)) return { baseColor: PATTERNS[id].baseColor, isPattern: true };
+  return { baseColor: SOLID_COLORS[id], isPattern: false };
+}
+
+const shapeCache = new Map<string, readonly Shape[]>();
+
+/** Returns the shapes of a pattern in a box of PATTERN_WIDTH × height, and none for a solid id. */
+export function getBackgroundShapes(id: BackgroundId, height: number): readonly Shape[] {
+  if (!isPatternId(id)) return [];
+
+  const cacheKey = `${id}:${height}`;
+  const shapes = shapeCache.get(cacheKey) ?? PATTERNS[id].drawShapes(height);
+  shapeCache.set(cacheKey, shapes);
+  return shapes;
 }

@@ -89,7 +89,7 @@ export function drawWaves(height: number): Shape[] {
   const spacing = 6;
   const waves = repeatPath(
     Math.ceil(height / spacing) + 1,
-    (row) => `M-2.5 ${row * spacing}q2.5 2.6 5 0${'t5 0'.repeat(20)}`,
+    (row) => `M-2.5 ${row * spacing}${'q2.5 2.6 5 0q2.5 -2.6 5 0'.repeat(11)}`,
   );
   return [strokePath(waves, 1.2, palette.white)];
 }

@@ -45,8 +45,8 @@ export function drawStars(height: number): Shape[] {
 export function drawNightSky(height: number): Shape[] {
   const tiles = getTiles(9, height);
   const [starTiles, sparkleTiles, otherTiles] = groupByVariant(tiles);
-  const moonTiles = otherTiles.filter((tile) => tile.jitter > 0.3);
-  const dotTiles = otherTiles.filter((tile) => tile.jitter <= 0.3);
+  const moonTiles = otherTiles.filter((_tile, index) => index % 4 === 0);
+  const dotTiles = otherTiles.filter((tile) => !moonTiles.includes(tile));
   return [
     fillPath(scatterPath(starTiles, createStar(1.2, 0, 3.6), 180), palette.paleYellow),
     fillPath(
