@@ -1,6 +1,5 @@
 import type englishPhrases from '../../locales/en/phrases.json';
-
-export type PhraseOccasion = 'birthday' | 'comeback' | 'concert' | 'thanks' | 'other';
+import { type Occasion, OCCASIONS } from '../cards/card';
 
 /** The parts of a letter, in writing order. */
 export const PHRASE_SECTIONS = ['opening', 'middle', 'closing'] as const;
@@ -12,7 +11,7 @@ export type PhraseId = keyof typeof englishPhrases;
 
 export interface Phrase {
   id: PhraseId;
-  occasion: PhraseOccasion;
+  occasion: Occasion;
   section: PhraseSection;
   /** One sentence in the polite 해요체 speech level. */
   korean: string;
@@ -20,7 +19,7 @@ export interface Phrase {
 
 type KoreanById = Partial<Record<PhraseId, string>>;
 
-const KOREAN_TEXTS: Record<PhraseOccasion, Record<PhraseSection, KoreanById>> = {
+const KOREAN_TEXTS: Record<Occasion, Record<PhraseSection, KoreanById>> = {
   birthday: {
     opening: {
       'birthday-wishes': '생일 진심으로 축하드려요!',
@@ -135,12 +134,12 @@ const KOREAN_TEXTS: Record<PhraseOccasion, Record<PhraseSection, KoreanById>> = 
   },
 };
 
-function getSectionPhrases(occasion: PhraseOccasion, section: PhraseSection): Phrase[] {
+function getSectionPhrases(occasion: Occasion, section: PhraseSection): Phrase[] {
   const entries = Object.entries(KOREAN_TEXTS[occasion][section]) as [PhraseId, string][];
   return entries.map(([id, korean]) => ({ id, occasion, section, korean }));
 }
 
 /** Every phrase idea, in display order. */
-export const PHRASES: readonly Phrase[] = (Object.keys(KOREAN_TEXTS) as PhraseOccasion[]).flatMap(
-  (occasion) => PHRASE_SECTIONS.flatMap((section) => getSectionPhrases(occasion, section)),
+export const PHRASES: readonly Phrase[] = OCCASIONS.flatMap((occasion) =>
+  PHRASE_SECTIONS.flatMap((section) => getSectionPhrases(occasion, section)),
 );

@@ -1,5 +1,5 @@
 import { type ArtworkSet, drawBacking } from './parts';
-import { getGuideStrokes } from '../../../hangul';
+import { getGuideStrokes } from '../../../hangul/guide';
 import { palette } from '../palette';
 import {
   createCircle,
