@@ -21,19 +21,19 @@ paths:
     get:
       operationId: getQuota
       summary: Get the subject's usage on a local date, and its entitlement
-      description: "Errors: `invalid_local_date`, `invalid_session`."
+      description: 'Errors: `invalid_local_date`, `invalid_session`.'
       parameters:
         - name: localDate
           in: query
           required: true
-          schema: { $ref: "#/components/schemas/LocalDate" }
+          schema: { $ref: '#/components/schemas/LocalDate' }
       responses:
-        "200":
+        '200':
           description: The quota.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/Quota" }
-        default: { $ref: "#/components/responses/Failure" }
+              schema: { $ref: '#/components/schemas/Quota' }
+        default: { $ref: '#/components/responses/Failure' }
   /translate:
     post:
       operationId: translateMessage
@@ -59,14 +59,14 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/TranslateRequest" }
+            schema: { $ref: '#/components/schemas/TranslateRequest' }
       responses:
-        "200":
+        '200':
           description: The translation.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/TranslateResponse" }
-        default: { $ref: "#/components/responses/Failure" }
+              schema: { $ref: '#/components/schemas/TranslateResponse' }
+        default: { $ref: '#/components/responses/Failure' }
   /auth/code:
     post:
       operationId: sendCode
@@ -84,11 +84,11 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/SendCodeRequest" }
+            schema: { $ref: '#/components/schemas/SendCodeRequest' }
       responses:
-        "204":
+        '204':
           description: The mail server accepted the message.
-        default: { $ref: "#/components/responses/Failure" }
+        default: { $ref: '#/components/responses/Failure' }
   /auth/verify:
     post:
       operationId: verifyCode
@@ -105,25 +105,25 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/VerifyCodeRequest" }
+            schema: { $ref: '#/components/schemas/VerifyCodeRequest' }
       responses:
-        "200":
+        '200':
           description: The session, valid for 90 days.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/Session" }
-        default: { $ref: "#/components/responses/Failure" }
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/Failure' }
   /auth/session:
     delete:
       operationId: deleteSession
       summary: Sign out
-      description: "The token fails at once. Errors: `invalid_session`."
+      description: 'The token fails at once. Errors: `invalid_session`.'
       security:
         - { installId: [], bearerToken: [] }
       responses:
-        "204":
+        '204':
           description: Signed out.
-        default: { $ref: "#/components/responses/Failure" }
+        default: { $ref: '#/components/responses/Failure' }
   /account:
     delete:
       operationId: deleteAccount
@@ -136,9 +136,9 @@ paths:
       security:
         - { installId: [], bearerToken: [] }
       responses:
-        "204":
+        '204':
           description: Deleted.
-        default: { $ref: "#/components/responses/Failure" }
+        default: { $ref: '#/components/responses/Failure' }
   /entitlement:
     post:
       operationId: submitReceipt
@@ -154,19 +154,19 @@ paths:
         description: At most 128 KiB.
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/ReceiptRequest" }
+            schema: { $ref: '#/components/schemas/ReceiptRequest' }
       responses:
-        "200":
+        '200':
           description: The subject's entitlement, from all of its purchases.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/Entitlement" }
-        default: { $ref: "#/components/responses/Failure" }
+              schema: { $ref: '#/components/schemas/Entitlement' }
+        default: { $ref: '#/components/responses/Failure' }
   /cards:
     get:
       operationId: listCards
       summary: List the user's card backups and tombstones, ordered by id
-      description: "Errors: `invalid_session`."
+      description: 'Errors: `invalid_session`.'
       security:
         - { installId: [], bearerToken: [] }
       parameters:
@@ -179,28 +179,28 @@ paths:
           description: The page size; 200 when absent.
           schema: { type: integer, minimum: 1, maximum: 500 }
       responses:
-        "200":
+        '200':
           description: One page.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/CardPage" }
-        default: { $ref: "#/components/responses/Failure" }
+              schema: { $ref: '#/components/schemas/CardPage' }
+        default: { $ref: '#/components/responses/Failure' }
   /cards/{id}:
     parameters:
-      - $ref: "#/components/parameters/CardId"
+      - $ref: '#/components/parameters/CardId'
     get:
       operationId: getCard
       summary: Get a card backup
-      description: "Errors: `not_found`, `card_deleted`, `invalid_session`."
+      description: 'Errors: `not_found`, `card_deleted`, `invalid_session`.'
       security:
         - { installId: [], bearerToken: [] }
       responses:
-        "200":
+        '200':
           description: The document and its revision.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/CardBackup" }
-        default: { $ref: "#/components/responses/Failure" }
+              schema: { $ref: '#/components/schemas/CardBackup' }
+        default: { $ref: '#/components/responses/Failure' }
     put:
       operationId: putCard
       summary: Create or replace a card backup
@@ -223,20 +223,20 @@ paths:
       security:
         - { installId: [], bearerToken: [] }
       parameters:
-        - $ref: "#/components/parameters/IfMatch"
+        - $ref: '#/components/parameters/IfMatch'
       requestBody:
         required: true
         description: At most 8 MiB.
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/CardDocument" }
+            schema: { $ref: '#/components/schemas/CardDocument' }
       responses:
-        "200":
+        '200':
           description: The stored card's revision.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/CardSummary" }
-        default: { $ref: "#/components/responses/Failure" }
+              schema: { $ref: '#/components/schemas/CardSummary' }
+        default: { $ref: '#/components/responses/Failure' }
     delete:
       operationId: deleteCard
       summary: Replace a card backup with a tombstone
@@ -249,14 +249,14 @@ paths:
       security:
         - { installId: [], bearerToken: [] }
       parameters:
-        - $ref: "#/components/parameters/IfMatch"
+        - $ref: '#/components/parameters/IfMatch'
       responses:
-        "204":
+        '204':
           description: Deleted.
-        default: { $ref: "#/components/responses/Failure" }
+        default: { $ref: '#/components/responses/Failure' }
   /cards/{id}/photo:
     parameters:
-      - $ref: "#/components/parameters/CardId"
+      - $ref: '#/components/parameters/CardId'
       - name: photoId
         in: query
         required: true
@@ -265,16 +265,16 @@ paths:
     get:
       operationId: getCardPhoto
       summary: Download a card's photo
-      description: "Errors: `not_found`, `invalid_session`."
+      description: 'Errors: `not_found`, `invalid_session`.'
       security:
         - { installId: [], bearerToken: [] }
       responses:
-        "200":
+        '200':
           description: The JPEG bytes.
           content:
             image/jpeg:
               schema: { type: string, format: binary }
-        default: { $ref: "#/components/responses/Failure" }
+        default: { $ref: '#/components/responses/Failure' }
     put:
       operationId: putCardPhoto
       summary: Upload a photo, before the document that references it
@@ -295,9 +295,9 @@ paths:
           image/jpeg:
             schema: { type: string, format: binary }
       responses:
-        "204":
+        '204':
           description: Stored.
-        default: { $ref: "#/components/responses/Failure" }
+        default: { $ref: '#/components/responses/Failure' }
   /events:
     post:
       operationId: recordEvents
@@ -313,11 +313,11 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/EventBatch" }
+            schema: { $ref: '#/components/schemas/EventBatch' }
       responses:
-        "204":
+        '204':
           description: Recorded.
-        default: { $ref: "#/components/responses/Failure" }
+        default: { $ref: '#/components/responses/Failure' }
   /ws:
     get:
       operationId: openSocket
@@ -336,36 +336,36 @@ paths:
         | any other | Reconnect with backoff |
       security: []
       responses:
-        "101":
+        '101':
           description: Switched to WebSocket. The schema is that of each server message.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/SocketServerMessage" }
-        default: { $ref: "#/components/responses/Failure" }
+              schema: { $ref: '#/components/schemas/SocketServerMessage' }
+        default: { $ref: '#/components/responses/Failure' }
   /healthz:
     get:
       operationId: getHealth
       summary: Check that the process is running
       security: []
       responses:
-        "200":
+        '200':
           description: The process is running.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/ProbeResult" }
-        default: { $ref: "#/components/responses/Failure" }
+              schema: { $ref: '#/components/schemas/ProbeResult' }
+        default: { $ref: '#/components/responses/Failure' }
   /readyz:
     get:
       operationId: getReadiness
       summary: Check that the database answers
       security: []
       responses:
-        "200":
+        '200':
           description: The database answers.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/ProbeResult" }
-        default: { $ref: "#/components/responses/Failure" }
+              schema: { $ref: '#/components/schemas/ProbeResult' }
+        default: { $ref: '#/components/responses/Failure' }
 components:
   securitySchemes:
     installId:
@@ -394,7 +394,7 @@ components:
       description: A coded error. `ErrorCode` gives the status of each code.
       content:
         application/json:
-          schema: { $ref: "#/components/schemas/Error" }
+          schema: { $ref: '#/components/schemas/Error' }
   schemas:
     ErrorCode:
       type: string
@@ -450,7 +450,7 @@ components:
       type: object
       required: [code, message]
       properties:
-        code: { $ref: "#/components/schemas/ErrorCode" }
+        code: { $ref: '#/components/schemas/ErrorCode' }
         message:
           type: string
           description: Technical English for developers. The app shows its own text for `code`.
@@ -505,7 +505,7 @@ components:
       enum: [shorter, warmer, formal]
     Engine:
       type: string
-      description: "`ai` writes polite fan-letter Korean; `plain` is literal."
+      description: '`ai` writes polite fan-letter Korean; `plain` is literal.'
       enum: [ai, plain]
     LocalDate:
       type: string
@@ -522,12 +522,12 @@ components:
       description: When a subscription and a pass are both active, the subscription is reported.
       required: [tier, source, expiresAt]
       properties:
-        tier: { $ref: "#/components/schemas/Tier" }
+        tier: { $ref: '#/components/schemas/Tier' }
         source:
           description: Null on the free tier.
           nullable: true
           allOf:
-            - $ref: "#/components/schemas/OfferId"
+            - $ref: '#/components/schemas/OfferId'
         expiresAt:
           type: string
           format: date-time
@@ -539,7 +539,7 @@ components:
       type: object
       required: [day, used, limit, entitlement]
       properties:
-        day: { $ref: "#/components/schemas/LocalDate" }
+        day: { $ref: '#/components/schemas/LocalDate' }
         used:
           type: integer
           minimum: 0
@@ -547,23 +547,23 @@ components:
         limit:
           type: integer
           description: 30 with Premium, else 5.
-        entitlement: { $ref: "#/components/schemas/Entitlement" }
+        entitlement: { $ref: '#/components/schemas/Entitlement' }
     TranslateRequest:
       type: object
       required: [sourceLang, sourceText, localDate, mode]
       properties:
-        sourceLang: { $ref: "#/components/schemas/Language" }
+        sourceLang: { $ref: '#/components/schemas/Language' }
         sourceText:
           type: string
           description: 1 to 500 code points after NFC normalization and trimming, without NUL.
-        localDate: { $ref: "#/components/schemas/LocalDate" }
-        mode: { $ref: "#/components/schemas/Engine" }
+        localDate: { $ref: '#/components/schemas/LocalDate' }
+        mode: { $ref: '#/components/schemas/Engine' }
         recipient:
           type: string
           description: At most 40 code points after NFC normalization and trimming. Blank is the same as absent.
-        addressTerm: { $ref: "#/components/schemas/AddressTerm" }
-        occasion: { $ref: "#/components/schemas/Occasion" }
-        toneAdjustment: { $ref: "#/components/schemas/ToneAdjustment" }
+        addressTerm: { $ref: '#/components/schemas/AddressTerm' }
+        occasion: { $ref: '#/components/schemas/Occasion' }
+        toneAdjustment: { $ref: '#/components/schemas/ToneAdjustment' }
     TranslateResponse:
       type: object
       required: [korean, gloss, engine, quota]
@@ -578,8 +578,8 @@ components:
           minLength: 1
           maxLength: 2000
           description: The meaning in `sourceLang`, one line per line of `korean`.
-        engine: { $ref: "#/components/schemas/Engine" }
-        quota: { $ref: "#/components/schemas/Quota" }
+        engine: { $ref: '#/components/schemas/Engine' }
+        quota: { $ref: '#/components/schemas/Quota' }
         recipientHangul:
           type: string
           minLength: 1
@@ -591,19 +591,19 @@ components:
     SendCodeRequest:
       type: object
       required: [email]
-      description: "`uiLang` is the language of the e-mail; English when absent."
+      description: '`uiLang` is the language of the e-mail; English when absent.'
       properties:
-        email: { $ref: "#/components/schemas/EmailAddress" }
-        uiLang: { $ref: "#/components/schemas/Language" }
+        email: { $ref: '#/components/schemas/EmailAddress' }
+        uiLang: { $ref: '#/components/schemas/Language' }
     VerifyCodeRequest:
       type: object
       required: [email, code, localDate]
       properties:
-        email: { $ref: "#/components/schemas/EmailAddress" }
+        email: { $ref: '#/components/schemas/EmailAddress' }
         code:
           type: string
           description: Six decimal digits of any script. Spaces, hyphens and direction marks are ignored.
-        localDate: { $ref: "#/components/schemas/LocalDate" }
+        localDate: { $ref: '#/components/schemas/LocalDate' }
     User:
       type: object
       required: [id, email]
@@ -615,7 +615,7 @@ components:
       required: [token, user]
       properties:
         token: { type: string }
-        user: { $ref: "#/components/schemas/User" }
+        user: { $ref: '#/components/schemas/User' }
     ReceiptRequest:
       type: object
       required: [receipt]
@@ -633,7 +633,7 @@ components:
       type: object
       required: [content, photoId]
       properties:
-        content: { $ref: "#/components/schemas/CardContent" }
+        content: { $ref: '#/components/schemas/CardContent' }
         photoId: { type: string, format: uuid, nullable: true }
     CardSummary:
       type: object
@@ -656,7 +656,7 @@ components:
       properties:
         id: { type: string, format: uuid }
         revision: { type: integer, format: int64, minimum: 1 }
-        content: { $ref: "#/components/schemas/CardContent" }
+        content: { $ref: '#/components/schemas/CardContent' }
         photoId: { type: string, format: uuid, nullable: true }
         updatedAt: { type: string, format: date-time }
     CardPage:
@@ -665,7 +665,7 @@ components:
       properties:
         cards:
           type: array
-          items: { $ref: "#/components/schemas/CardSummary" }
+          items: { $ref: '#/components/schemas/CardSummary' }
         nextCursor:
           type: string
           format: uuid
@@ -695,7 +695,7 @@ components:
       additionalProperties: false
       required: [name, occurredAt]
       properties:
-        name: { $ref: "#/components/schemas/EventName" }
+        name: { $ref: '#/components/schemas/EventName' }
         occurredAt:
           type: string
           format: date-time
@@ -709,7 +709,7 @@ components:
           type: array
           minItems: 1
           maxItems: 100
-          items: { $ref: "#/components/schemas/Event" }
+          items: { $ref: '#/components/schemas/Event' }
     SocketAuthentication:
       type: object
       description: The client's first and only message; at most 2 KiB.
@@ -734,11 +734,11 @@ components:
       required: [type, topic]
       properties:
         type: { type: string, enum: [invalidate] }
-        topic: { $ref: "#/components/schemas/SocketTopic" }
+        topic: { $ref: '#/components/schemas/SocketTopic' }
     SocketServerMessage:
       oneOf:
-        - $ref: "#/components/schemas/SocketReady"
-        - $ref: "#/components/schemas/SocketInvalidation"
+        - $ref: '#/components/schemas/SocketReady'
+        - $ref: '#/components/schemas/SocketInvalidation'
     ProbeResult:
       type: object
       required: [status]
