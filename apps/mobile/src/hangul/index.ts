@@ -5,18 +5,15 @@
  * functions throw a RangeError for anything else, so filter text with hasGuide first. Points are in
  * the unit box with y downward: divide canvas coordinates by the side of the square canvas.
  */
-export {
-  checkAttempt,
-  checkBlankProgress,
-  checkTraceProgress,
-  isAccidentalTap,
-} from './checking/check';
+export { checkAttempt, checkBlankProgress } from './checking/blankCheck';
+export { isAccidentalTap } from './checking/ink';
 export type {
   AttemptResult,
   FailureDetails,
   ProgressResult,
   StrokeFailure,
 } from './checking/results';
+export { checkTraceProgress } from './checking/traceCheck';
 export type { Point, Stroke } from './geometry';
 export { getGuideStrokes, getPenWidth, type GuideStroke, hasGuide } from './guide';
 export { ALL_JAMO, isJamo, JAMO_GROUPS, type JamoGroup, type JamoGroupId } from './jamo';

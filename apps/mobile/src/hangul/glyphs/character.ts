@@ -2,7 +2,7 @@ import { isJamo, isVowel } from '../jamo';
 import { decomposeSyllable, isSyllable } from '../syllable';
 import { drawConsonant } from './consonants';
 import type { Form } from './form';
-import { getSingleConsonantSlot, placeSingleVowel } from './jamoLayout';
+import { getSingleConsonantSlots, placeSingleVowel } from './jamoLayout';
 import { samplePath } from './path';
 import { layOutSyllable } from './syllableLayout';
 import { drawVowel } from './vowels';
@@ -15,8 +15,8 @@ export interface StrokeGlyph {
 
 function drawSingleJamo(jamo: string): StrokeGlyph {
   const forms = isVowel(jamo)
-    ? [drawVowel(placeSingleVowel(jamo), [])]
-    : drawConsonant(jamo, getSingleConsonantSlot(jamo), 'below');
+    ? drawVowel(placeSingleVowel(jamo), [])
+    : getSingleConsonantSlots(jamo).flatMap((slot) => drawConsonant(jamo, slot, 'below'));
   return { jamo, forms };
 }
 
@@ -31,7 +31,7 @@ function drawSyllable(syllable: string): StrokeGlyph[] {
   const obstacles = [initialGlyph, ...finalGlyphs].flatMap(({ forms }) =>
     forms[0].flatMap(samplePath),
   );
-  const vowelGlyph = { jamo: vowel, forms: [drawVowel(vowelPlacement, obstacles)] };
+  const vowelGlyph = { jamo: vowel, forms: drawVowel(vowelPlacement, obstacles) };
   return [initialGlyph, vowelGlyph, ...finalGlyphs];
 }
 

@@ -1,5 +1,6 @@
 // Every path fills the unit box; consonants.ts scales it to a slot.
 import type { Form } from './form';
+import { createCirclePath } from './path';
 
 /** Where a consonant is relative to its vowel. A single jamo is drawn like a final: below. */
 export type ConsonantPosition = 'beside' | 'above' | 'below';
@@ -20,10 +21,13 @@ export const CONSONANT_FORMS: Record<string, Form[]> = {
   ㄹ: [['M0 0 L.97 0 L.97 .49', 'M0 .49 L.97 .49', 'M0 .49 L0 1 L1 1']],
   ㅁ: [['M0 0 L0 1', 'M0 0 L1 0 L1 1', 'M0 1 L1 1']],
   ㅂ: [['M0 0 L0 1', 'M1 0 L1 1', 'M0 .43 L1 .43', 'M0 1 L1 1']],
-  ㅅ: [['M.54 0 Q.46 .66 0 1', 'M.458 .367 Q.64 .8 1 1']],
+  ㅅ: [
+    ['M.54 0 Q.46 .66 0 1', 'M.458 .367 Q.64 .8 1 1'],
+    ['M.6 0 Q.4 .55 0 1', 'M.36 .52 Q.7 .62 1 .92'],
+  ],
   ㅈ: [
     ['M.08 0 L.84 0 Q.56 .68 0 1', 'M.571 .486 Q.75 .82 1 1'],
-    ['M.04 0 L.96 0 M.52 0 Q.44 .64 0 1', 'M.44 .36 Q.64 .8 1 1'],
+    ['M.04 0 L.96 0 M.52 0 Q.42 .6 .02 1', 'M.42 .4 Q.66 .74 .98 .96'],
     ['M.08 0 L.84 0 M.84 0 Q.56 .68 0 1', 'M.571 .486 Q.75 .82 1 1'],
   ],
   ㅋ: [UPRIGHT_KIEUK, SWEEPING_KIEUK],
@@ -48,10 +52,8 @@ export const POSITIONAL_FORMS: Record<ConsonantPosition, Partial<Record<string, 
   below: {},
 };
 
-/** Counter-clockwise from the top. Quadratic segments have a closed-form length, unlike arcs. */
-export const CIRCLE =
-  'M.5 0 Q.293 0 .146 .146 Q0 .293 0 .5 Q0 .707 .146 .854 Q.293 1 .5 1 ' +
-  'Q.707 1 .854 .854 Q1 .707 1 .5 Q1 .293 .854 .146 Q.707 0 .5 0';
+/** A circle that starts at 12, at 11 and at 1 o'clock. */
+export const CIRCLE_FORMS: Form[] = [0, 30, -30].map((degrees) => [createCirclePath(degrees)]);
 
 /** The tick of ㅊ and ㅎ drawn →, ↘ and ↓, in a box whose bottom edge is the bar. */
 export const TICK_FORMS: Form[] = [['M.3 0 L.7 0'], ['M.38 -.2 L.62 .6'], ['M.5 -.2 L.5 1']];

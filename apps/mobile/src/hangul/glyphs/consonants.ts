@@ -1,7 +1,7 @@
 import { type Box, interpolate } from '../geometry';
 import { splitJamo } from '../jamo';
 import {
-  CIRCLE,
+  CIRCLE_FORMS,
   CONSONANT_FORMS,
   type ConsonantPosition,
   POSITIONAL_FORMS,
@@ -58,13 +58,13 @@ function fitForms(forms: Form[], box: Box): Form[] {
   return forms.map((form) => form.map((path) => fitPath(path, box)));
 }
 
-function drawCircle(box: Box): string {
+function drawCircle(box: Box): Form[] {
   const width = Math.min(box.right - box.left, (box.bottom - box.top) * MAX_CIRCLE_WIDTH_RATIO);
   const height = Math.min(box.bottom - box.top, width * MAX_CIRCLE_HEIGHT_RATIO);
-  return fitPath(CIRCLE, resizeBox(box, width, height));
+  return fitForms(CIRCLE_FORMS, resizeBox(box, width, height));
 }
 
-function drawHieutBody(box: Box): Form {
+function drawHieutBody(box: Box): Form[] {
   const gap = Math.max(MIN_HIEUT_GAP, (box.bottom - box.top) * HIEUT_GAP_FRACTION);
   const circleBox = {
     left: interpolate(box.left, box.right, 0.1),
@@ -72,7 +72,8 @@ function drawHieutBody(box: Box): Form {
     right: interpolate(box.left, box.right, 0.9),
     bottom: box.bottom,
   };
-  return [fitPath('M0 0 L1 0', box), drawCircle(circleBox)];
+  const bar = fitPath('M0 0 L1 0', box);
+  return drawCircle(circleBox).map((circle) => [bar, ...circle]);
 }
 
 function drawTickedConsonant(consonant: 'ㅊ' | 'ㅎ', box: Box): Form[] {
@@ -80,12 +81,12 @@ function drawTickedConsonant(consonant: 'ㅊ' | 'ㅎ', box: Box): Form[] {
   const bodyBox = { ...box, top: barY };
   return combineAlternatives([
     fitForms(TICK_FORMS, { ...box, bottom: barY }),
-    consonant === 'ㅊ' ? fitForms(CONSONANT_FORMS.ㅈ, bodyBox) : [drawHieutBody(bodyBox)],
+    consonant === 'ㅊ' ? fitForms(CONSONANT_FORMS.ㅈ, bodyBox) : drawHieutBody(bodyBox),
   ]);
 }
 
 function drawBasicConsonant(consonant: string, box: Box, position: ConsonantPosition): Form[] {
-  if (consonant === 'ㅇ') return [[drawCircle(box)]];
+  if (consonant === 'ㅇ') return drawCircle(box);
   if (consonant === 'ㅊ' || consonant === 'ㅎ') return drawTickedConsonant(consonant, box);
   return fitForms(POSITIONAL_FORMS[position][consonant] ?? CONSONANT_FORMS[consonant], box);
 }

@@ -12,7 +12,8 @@ import {
   type VowelPlacement,
 } from './vowels';
 
-const BASIC_SLOT: Box = { left: 0.25, top: 0.26, right: 0.75, bottom: 0.74 };
+const BASIC_SLOT: Box = { left: 0.25, top: 0.27, right: 0.75, bottom: 0.73 };
+const WIDE_SLOT: Box = { left: 0.22, top: 0.35, right: 0.78, bottom: 0.65 };
 const TICKED_SLOT: Box = { left: 0.26, top: 0.2, right: 0.74, bottom: 0.8 };
 const PAIR_SLOT: Box = { left: 0.17, top: 0.29, right: 0.83, bottom: 0.71 };
 
@@ -35,9 +36,12 @@ const MIXED_STEM_COLUMNS: Record<StemType, number[]> = {
   ㅣ: [0.74],
 };
 
-export function getSingleConsonantSlot(consonant: string): Box {
-  if (splitJamo(consonant).length > 1) return PAIR_SLOT;
-  return 'ㅊㅎ'.includes(consonant) ? TICKED_SLOT : BASIC_SLOT;
+/** Returns the taught slot of consonant, then any other proportion in which people write it. */
+export function getSingleConsonantSlots(consonant: string): Box[] {
+  if (splitJamo(consonant).length > 1) return [PAIR_SLOT];
+  if ('ㅊㅎ'.includes(consonant)) return [TICKED_SLOT];
+  // Alignment stretches a stroke but cannot move its corner along it, so corners need a second slot.
+  return 'ㄱㄴㄷㅋ'.includes(consonant) ? [BASIC_SLOT, WIDE_SLOT] : [BASIC_SLOT];
 }
 
 function placeBar(bar: BarShape, stem?: StemShape): BarPlacement {

@@ -5,6 +5,7 @@ import { memoize } from '../memoize';
 
 const COORDINATE_PAIR = /(-?[\d.]+) (-?[\d.]+)/g;
 const MAX_POINT_SPACING = 0.025;
+const CIRCLE_SEGMENT_COUNT = 8;
 const PATH_CACHE_SIZE = 1024;
 
 function formatPoint({ x, y }: Point): string {
@@ -13,6 +14,26 @@ function formatPoint({ x, y }: Point): string {
 
 export function createLinePath(start: Point, end: Point): string {
   return `M${formatPoint(start)} L${formatPoint(end)}`;
+}
+
+function getCirclePoint(radius: number, degrees: number): Point {
+  const radians = (degrees * Math.PI) / 180;
+  return { x: 0.5 - radius * Math.sin(radians), y: 0.5 - radius * Math.cos(radians) };
+}
+
+/**
+ * Returns the counter-clockwise circle that fills the unit box and starts startDegrees past its top.
+ * It has quadratic segments because their length, unlike an arc's, is fast to compute.
+ */
+export function createCirclePath(startDegrees: number): string {
+  const stepDegrees = 360 / CIRCLE_SEGMENT_COUNT;
+  const controlRadius = 0.5 / Math.cos(Math.PI / CIRCLE_SEGMENT_COUNT);
+  const segments = Array.from({ length: CIRCLE_SEGMENT_COUNT }, (_, index) => {
+    const control = getCirclePoint(controlRadius, startDegrees + (index + 0.5) * stepDegrees);
+    const end = getCirclePoint(0.5, startDegrees + (index + 1) * stepDegrees);
+    return `Q${formatPoint(control)} ${formatPoint(end)}`;
+  });
+  return `M${formatPoint(getCirclePoint(0.5, startDegrees))} ${segments.join(' ')}`;
 }
 
 /** Maps path, which has only absolute M, L and Q commands, from the unit box to box. */

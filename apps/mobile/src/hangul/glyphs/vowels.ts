@@ -72,6 +72,7 @@ const LEFT = { x: -1, y: 0 };
 
 /** The distance that a tick keeps from the centre line of a consonant. */
 const TICK_CLEARANCE = 0.072;
+const RISING_BAR_SLOPE = -0.25;
 const BAR_TICK_SPACING = 0.25;
 /** The fraction by which the first of two stems is shorter at each end. */
 const INNER_STEM_INSET = 0.04;
@@ -101,9 +102,12 @@ function getFreeLength(anchors: Point[], direction: Point, obstacles: Point[]): 
   return length;
 }
 
-function drawBarPart(bar: BarPlacement, obstacles: Point[]): Form {
+function drawBarPart(bar: BarPlacement, slope: number, obstacles: Point[]): Form {
   const { type, left, right, y, tickCount, tickCenterX, maxTickLength } = bar;
-  const barPath = createLinePath({ x: left, y }, { x: right, y });
+  const barPath = createLinePath(
+    { x: left, y: y + slope * (left - tickCenterX) },
+    { x: right, y: y + slope * (right - tickCenterX) },
+  );
   const anchors = getTickPositions(tickCount, tickCenterX, BAR_TICK_SPACING).map((x) => ({ x, y }));
   const freeLength = getFreeLength(anchors, type === 'ㅗ' ? UP : DOWN, obstacles);
   const tickLength = Math.min(maxTickLength, freeLength);
@@ -139,10 +143,21 @@ function drawStemPart(stem: StemPlacement, obstacles: Point[]): Form {
   return [stemPaths[0], ...tickPaths, ...stemPaths.slice(1)];
 }
 
-/** Returns the strokes of a vowel. Its ticks stop short of obstacles, the points of the consonants. */
-export function drawVowel({ bar, stem }: VowelPlacement, obstacles: Point[]): Form {
-  return [
-    ...(bar ? drawBarPart(bar, obstacles) : []),
-    ...(stem ? drawStemPart(stem, obstacles) : []),
-  ];
+/** The bar of a mixed vowel has a second form that rises and meets the stem, as in brush style. */
+function drawBarForms(
+  bar: BarPlacement,
+  stem: StemPlacement | undefined,
+  obstacles: Point[],
+): Form[] {
+  const levelForm = drawBarPart(bar, 0, obstacles);
+  if (!stem) return [levelForm];
+  const right = stem.type === 'ㅓ' || stem.type === 'ㅔ' ? bar.right : stem.columns[0];
+  return [levelForm, drawBarPart({ ...bar, right }, RISING_BAR_SLOPE, obstacles)];
+}
+
+/** Returns the forms of a vowel. Its ticks stop short of obstacles, the points of the consonants. */
+export function drawVowel({ bar, stem }: VowelPlacement, obstacles: Point[]): Form[] {
+  const barForms = bar ? drawBarForms(bar, stem, obstacles) : [[]];
+  const stemForm = stem ? drawStemPart(stem, obstacles) : [];
+  return barForms.map((barForm) => [...barForm, ...stemForm]);
 }

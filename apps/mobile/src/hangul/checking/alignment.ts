@@ -1,0 +1,107 @@
+// Least-squares alignment of strokes to their guides: one scale and one offset per axis.
+import { clamp, type Point } from '../geometry';
+import type { StrokePair } from './templates';
+
+export interface AlignmentLimits {
+  /** The largest enlargement; its inverse is the largest reduction. */
+  maxScale: number;
+  /** The largest ratio between the scales of the two axes. */
+  maxAspectChange: number;
+  /** The largest movement of the centroid along each axis. */
+  maxShift: number;
+}
+
+export interface Transform {
+  scaleX: number;
+  scaleY: number;
+  offsetX: number;
+  offsetY: number;
+}
+
+interface AxisMoments {
+  strokeMean: number;
+  guideMean: number;
+  strokeVariance: number;
+  guideVariance: number;
+  covariance: number;
+}
+
+/** A guide with less variance than this along an axis is a straight line: ㅡ or ㅣ. */
+const MIN_VARIANCE = 1e-6;
+
+function getAxisMoments(pairs: StrokePair[], axis: keyof Point): AxisMoments {
+  let strokeSum = 0;
+  let guideSum = 0;
+  let strokeSquareSum = 0;
+  let guideSquareSum = 0;
+  let productSum = 0;
+  for (const { stroke, guide } of pairs) {
+    for (let index = 0; index < guide.length; index++) {
+      const strokeValue = axis === 'x' ? stroke[index].x : stroke[index].y;
+      const guideValue = axis === 'x' ? guide[index].x : guide[index].y;
+      strokeSum += strokeValue;
+      guideSum += guideValue;
+      strokeSquareSum += strokeValue * strokeValue;
+      guideSquareSum += guideValue * guideValue;
+      productSum += strokeValue * guideValue;
+    }
+  }
+  const count = pairs.length * pairs[0].guide.length;
+  const strokeMean = strokeSum / count;
+  const guideMean = guideSum / count;
+  return {
+    strokeMean,
+    guideMean,
+    strokeVariance: Math.max(MIN_VARIANCE, strokeSquareSum / count - strokeMean * strokeMean),
+    guideVariance: guideSquareSum / count - guideMean * guideMean,
+    covariance: productSum / count - strokeMean * guideMean,
+  };
+}
+
+/** Returns the y scale divided by the x scale. */
+function getAspectChange(x: AxisMoments, y: AxisMoments, maxAspectChange: number): number {
+  if (x.guideVariance < MIN_VARIANCE || y.guideVariance < MIN_VARIANCE) return 1;
+  if (x.covariance <= 0 || y.covariance <= 0) return 1;
+  const scaleX = x.covariance / x.strokeVariance;
+  const scaleY = y.covariance / y.strokeVariance;
+  return clamp(scaleY / scaleX, 1 / maxAspectChange, maxAspectChange);
+}
+
+function getOffset(
+  { strokeMean, guideMean }: AxisMoments,
+  scale: number,
+  maxShift: number,
+): number {
+  return strokeMean * (1 - scale) + clamp(guideMean - strokeMean, -maxShift, maxShift);
+}
+
+/** Returns the transform within limits that best maps the strokes of pairs onto their guides. */
+export function fitTransform(pairs: StrokePair[], limits: AlignmentLimits): Transform {
+  const x = getAxisMoments(pairs, 'x');
+  const y = getAxisMoments(pairs, 'y');
+  const stretch = Math.sqrt(getAspectChange(x, y, limits.maxAspectChange));
+  const optimalScale =
+    (x.covariance / stretch + y.covariance * stretch) /
+    (x.strokeVariance / stretch ** 2 + y.strokeVariance * stretch ** 2);
+  const scale = clamp(optimalScale, 1 / limits.maxScale, limits.maxScale);
+  const scaleX = scale / stretch;
+  const scaleY = scale * stretch;
+  return {
+    scaleX,
+    scaleY,
+    offsetX: getOffset(x, scaleX, limits.maxShift),
+    offsetY: getOffset(y, scaleY, limits.maxShift),
+  };
+}
+
+export function transformPairs(pairs: StrokePair[], transform: Transform): StrokePair[] {
+  const { scaleX, scaleY, offsetX, offsetY } = transform;
+  return pairs.map(({ stroke, guide }) => ({
+    stroke: stroke.map(({ x, y }) => ({ x: x * scaleX + offsetX, y: y * scaleY + offsetY })),
+    guide,
+  }));
+}
+
+export function alignPairs(pairs: StrokePair[], limits: AlignmentLimits): StrokePair[] {
+  return transformPairs(pairs, fitTransform(pairs, limits));
+}

@@ -1,0 +1,100 @@
+// The checks of a blank-canvas attempt that need all of its strokes.
+import {
+  type AlignmentLimits,
+  alignPairs,
+  fitTransform,
+  type Transform,
+  transformPairs,
+} from './alignment';
+import { createFailure, type WrittenJamo } from './progress';
+import { findWrongJamoStroke } from './recognition';
+import type { ProgressResult, StrokeFailure } from './results';
+import { findPositionFailure, matchesDirection } from './strokeRule';
+import { pairStrokes, type StrokePair, type Template } from './templates';
+
+interface Mismatch {
+  cause: StrokeFailure;
+  index: number;
+}
+
+const CHARACTER_LIMITS: AlignmentLimits = { maxScale: 5, maxAspectChange: 2, maxShift: Infinity };
+/** How far one jamo of an aligned syllable may differ from its slot at no cost. */
+const JAMO_LIMITS: AlignmentLimits = { maxScale: 1.25, maxAspectChange: 1.3, maxShift: 0.06 };
+
+/**
+ * Returns whether two strokes are nearer to each other's guides than to their own, by squared
+ * distance. The difference between the two assignments reduces to the dot product below, which a
+ * common offset does not change: a jamo written a little low keeps its order.
+ */
+function areSwapped(first: StrokePair, second: StrokePair): boolean {
+  let dotProduct = 0;
+  for (let index = 0; index < first.guide.length; index++) {
+    dotProduct +=
+      (second.stroke[index].x - first.stroke[index].x) *
+        (second.guide[index].x - first.guide[index].x) +
+      (second.stroke[index].y - first.stroke[index].y) *
+        (second.guide[index].y - first.guide[index].y);
+  }
+  return dotProduct < 0;
+}
+
+function findSwappedIndex(pairs: StrokePair[]): number {
+  return pairs.findIndex((pair, index) =>
+    pairs.slice(index + 1).some((later) => areSwapped(pair, later)),
+  );
+}
+
+function findRuleMismatch(alignedPairs: StrokePair[]): Mismatch | null {
+  for (const [index, { stroke, guide }] of alignedPairs.entries()) {
+    // The direction matched before the alignment, so a mismatch now comes from the proportions.
+    const cause = matchesDirection(stroke, guide) ? findPositionFailure(stroke, guide) : 'shape';
+    if (cause) return { cause, index };
+  }
+  return null;
+}
+
+/** Returns null if the jamo passes the stroke rule in any form, else the mismatch with its first. */
+function findFormMismatch(
+  { ink, templates }: WrittenJamo,
+  syllableTransform: Transform | null,
+): Mismatch | null {
+  function checkTemplate(template: Template): Mismatch | null {
+    const pairs = pairStrokes(ink, template);
+    return findRuleMismatch(
+      syllableTransform
+        ? alignPairs(transformPairs(pairs, syllableTransform), JAMO_LIMITS)
+        : alignPairs(pairs, CHARACTER_LIMITS),
+    );
+  }
+  const mismatch = checkTemplate(templates[0]);
+  return mismatch && templates.slice(1).every(checkTemplate) ? mismatch : null;
+}
+
+/** Aligns a complete attempt to the guide, then checks its order, its strokes and its jamo. */
+export function checkCompleteAttempt(
+  character: string,
+  writtenJamo: WrittenJamo[],
+): ProgressResult {
+  const ink = writtenJamo.flatMap((jamo) => jamo.ink);
+  const expected = writtenJamo.flatMap((jamo) => jamo.templates[0]);
+  const pairs = pairStrokes(ink, expected);
+  const transform = fitTransform(pairs, CHARACTER_LIMITS);
+
+  const swappedIndex = findSwappedIndex(transformPairs(pairs, transform));
+  if (swappedIndex !== -1) return createFailure('order', ink[swappedIndex], expected[swappedIndex]);
+
+  for (const [jamoIndex, jamo] of writtenJamo.entries()) {
+    const wrongIndex = findWrongJamoStroke(character, jamoIndex, jamo.ink);
+    const mismatch: Mismatch | null =
+      wrongIndex === null
+        ? findFormMismatch(jamo, writtenJamo.length > 1 ? transform : null)
+        : { cause: 'shape', index: wrongIndex };
+    if (mismatch)
+      return createFailure(
+        mismatch.cause,
+        jamo.ink[mismatch.index],
+        jamo.templates[0][mismatch.index],
+      );
+  }
+  return { status: 'passed' };
+}

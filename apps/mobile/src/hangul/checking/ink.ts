@@ -1,0 +1,42 @@
+// Turns touch points into strokes that can be compared with a guide.
+import { getExtent, resampleStroke, type Stroke } from '../geometry';
+import { removeEntryHook, removeExitHook } from './dehook';
+import { simplifyStroke } from './simplify';
+import { POINT_COUNT } from './strokeRule';
+
+export interface InkStroke {
+  /** The index in the caller's strokes, which can include accidental taps. */
+  sourceIndex: number;
+  points: Stroke;
+  withoutEntryHook: Stroke;
+  withoutExitHook: Stroke;
+}
+
+const MAX_TAP_EXTENT = 0.02;
+const JITTER_TOLERANCE = 0.015;
+/** Bounds the quadratic worst case of simplifyStroke. */
+const MAX_INPUT_POINT_COUNT = 128;
+
+/** Returns whether stroke spans under 2% of the box. The checks ignore such a stroke. */
+export function isAccidentalTap(stroke: Stroke): boolean {
+  return getExtent(stroke) < MAX_TAP_EXTENT;
+}
+
+function prepareStroke(stroke: Stroke, sourceIndex: number): InkStroke {
+  const bounded =
+    stroke.length > MAX_INPUT_POINT_COUNT ? resampleStroke(stroke, MAX_INPUT_POINT_COUNT) : stroke;
+  const simplified = simplifyStroke(bounded, JITTER_TOLERANCE);
+  const points = resampleStroke(simplified, POINT_COUNT);
+  const [withoutEntryHook, withoutExitHook] = [
+    removeEntryHook(simplified),
+    removeExitHook(simplified),
+  ].map((variant) => (variant === simplified ? points : resampleStroke(variant, POINT_COUNT)));
+  return { sourceIndex, points, withoutEntryHook, withoutExitHook };
+}
+
+/** Drops accidental taps, removes jitter, and resamples each stroke to POINT_COUNT points. */
+export function prepareInk(strokes: readonly Stroke[]): InkStroke[] {
+  return strokes.flatMap((stroke, index) =>
+    isAccidentalTap(stroke) ? [] : [prepareStroke(stroke, index)],
+  );
+}

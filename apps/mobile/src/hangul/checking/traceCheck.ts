@@ -1,0 +1,43 @@
+import type { Stroke } from '../geometry';
+import { diagnoseDirectionMismatch } from './diagnosis';
+import type { InkStroke } from './ink';
+import { checkProgress } from './progress';
+import type { ProgressResult, StrokeFailure } from './results';
+import { findPositionFailure, getMeanDistance, matchesDirection, matchesStart } from './strokeRule';
+import { pairStroke, type TemplateStroke } from './templates';
+
+function isNearerStroke(
+  ink: InkStroke,
+  candidate: TemplateStroke,
+  expectedDistance: number,
+): boolean {
+  const { stroke, guide } = pairStroke(ink, candidate);
+  return (
+    getMeanDistance(stroke, guide) < expectedDistance &&
+    matchesDirection(stroke, guide) &&
+    findPositionFailure(stroke, guide) === null
+  );
+}
+
+function checkTracedStroke(
+  ink: InkStroke,
+  expected: TemplateStroke,
+  later: TemplateStroke[],
+): StrokeFailure | null {
+  const { stroke, guide } = pairStroke(ink, expected);
+  const distance = getMeanDistance(stroke, guide);
+  const isLaterStroke = later.some((candidate) => isNearerStroke(ink, candidate, distance));
+  if (!matchesDirection(stroke, guide))
+    return diagnoseDirectionMismatch(ink, expected, isLaterStroke);
+  if (isLaterStroke) return 'order';
+  // The start dot is visible here, so an entry hook must also begin near it.
+  return matchesStart(ink.points, guide) ? findPositionFailure(stroke, guide) : 'start';
+}
+
+/**
+ * The pen-up check of the trace canvas, in canvas coordinates. strokes holds the strokes accepted so
+ * far, then the new one. After a failure, remove the failed stroke and let the user draw it again.
+ */
+export function checkTraceProgress(character: string, strokes: readonly Stroke[]): ProgressResult {
+  return checkProgress(character, strokes, checkTracedStroke).result;
+}
