@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { Path } from 'react-native-svg';
+
+import { InkLayer } from './InkLayer';
+import { getPolylinePath, INK_BOX_SIZE } from './inkStroke';
+import { StrokeNumber } from './StrokeNumber';
+import { getStrokeNumberCenters } from './strokeNumberLayout';
+import { getGuideStrokes, getPenWidth } from '../../hangul';
+import { type ColorName, colors } from '../../theme';
+
+interface Props {
+  /** One syllable or jamo: hasGuide(character) must hold. */
+  character: string;
+  /** The side in points. Without it, the glyph covers its square parent. */
+  size?: number;
+  color?: ColorName;
+  penWidth?: number;
+  isNumbered?: boolean;
+}
+
+const NUMBER_RADIUS = 0.042;
+
+/** The model strokes of character. */
+export function GuideGlyph({
+  character,
+  size,
+  color = 'guide',
+  penWidth = getPenWidth(character),
+  isNumbered = false,
+}: Props): ReactNode {
+  const strokes = getGuideStrokes(character);
+
+  return (
+    <InkLayer size={size}>
+      <Path
+        d={strokes.map(({ points }) => getPolylinePath(points)).join('')}
+        fill="none"
+        stroke={colors[color]}
+        strokeWidth={penWidth * INK_BOX_SIZE}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      {isNumbered &&
+        getStrokeNumberCenters(strokes, NUMBER_RADIUS).map((center, index) => (
+          <StrokeNumber key={index} order={index + 1} center={center} radius={NUMBER_RADIUS} />
+        ))}
+    </InkLayer>
+  );
+}
