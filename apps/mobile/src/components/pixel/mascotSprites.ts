@@ -64,10 +64,10 @@ const FLYING_ROWS = [
 ];
 
 const CHEERING_ROWS = [
-  '....Y.....KKKKKK.....R.R..',
-  '...YYY..KKDDDDDDKK...RRR..',
-  '....Y..KDDDDDDDDDDK...R...',
-  '......KDDDDDDDDDDDDK......',
+  '....Y.....KKKKKK....RR.RR.',
+  '...YYY..KKDDDDDDKK..RRRRR.',
+  '....Y..KDDDDDDDDDDK..RRR..',
+  '......KDDDDDDDDDDDDK..R...',
   'KK....KDDWDDDDDDWDDK....KK',
   'KTKK..KDWDWDDDDWDWDK..KKTK',
   'KTTBK.KDDDDYYYYDDDDK.KBTTK',

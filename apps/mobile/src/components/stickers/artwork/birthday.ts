@@ -156,7 +156,11 @@ export const BIRTHDAY_ARTWORK = {
     outlinePath('M8 46C8 76 28 86 50 86C72 86 92 76 92 46Z', palette.paleBlue),
     outlinePath(createEllipse(50, 46, 84, 26), palette.paleYellow),
     fillPath(
-      'M18 46q5-8 13-5t13-2q1 7-8 8t-18-1ZM42 51q4-7 12-5t12 0q-1 8-10 7t-14-2ZM54 39q7-3 13 0t15 5q-5 5-12 1t-16-6Z',
+      repeatPath(
+        3,
+        (index) =>
+          `M${18 + index * 19} ${index === 1 ? 52 : 44}q4-7 12-5q8 2 13-1q0 8-10 8q-9-1-15-2Z`,
+      ),
       palette.green,
     ),
     ...drawFace(50, 68),
