@@ -4,6 +4,7 @@ const ESM_PACKAGES = [
   'expo',
   '@expo',
   '@react-navigation',
+  'koroman',
   'lottie-react-native',
   'lucide-react-native',
   'standard-navigation',
