@@ -13,6 +13,9 @@ const UPRIGHT_KIEUK = [UPRIGHT_GIYEOK, 'M0 .48 L1 .48'];
 const LEANING_KIEUK = [LEANING_GIYEOK, 'M0 .48 L.986 .46'];
 const SWEEPING_KIEUK = [SWEEPING_GIYEOK, 'M.02 .42 L.866 .39'];
 
+/** ㅌ written as a bar over ㄷ. */
+const DETACHED_TIEUT = ['M0 0 L.94 0', 'M0 .42 L.94 .42', 'M0 .42 L0 1 L1 1'];
+
 /** The forms of the consonants that scale freely. ㅇ, ㅊ and ㅎ are assembled from the parts below. */
 export const CONSONANT_FORMS: Record<string, Form[]> = {
   ㄱ: [[UPRIGHT_GIYEOK], [SWEEPING_GIYEOK]],
@@ -26,13 +29,16 @@ export const CONSONANT_FORMS: Record<string, Form[]> = {
     ['M.6 0 Q.4 .55 0 1', 'M.36 .52 Q.7 .62 1 .92'],
   ],
   ㅈ: [
-    ['M.08 0 L.84 0 Q.56 .68 0 1', 'M.571 .486 Q.75 .82 1 1'],
+    ['M.11 0 L.86 0 Q.56 .68 0 1', 'M.578 .486 Q.75 .82 1 1'],
     ['M.04 0 L.96 0 M.52 0 Q.42 .6 .02 1', 'M.42 .4 Q.66 .74 .98 .96'],
-    ['M.08 0 L.84 0 M.84 0 Q.56 .68 0 1', 'M.571 .486 Q.75 .82 1 1'],
+    ['M.11 0 L.86 0 M.86 0 Q.56 .68 0 1', 'M.578 .486 Q.75 .82 1 1'],
   ],
   ㅋ: [UPRIGHT_KIEUK, SWEEPING_KIEUK],
-  ㅌ: [['M0 0 L.97 0', 'M0 .49 L.94 .49', 'M0 0 L0 1 L1 1']],
-  ㅍ: [['M.03 0 L.97 0', 'M.26 0 L.29 1', 'M.74 0 L.71 1', 'M0 1 L1 1']],
+  ㅌ: [['M0 0 L.97 0', 'M0 .49 L.94 .49', 'M0 0 L0 1 L1 1'], DETACHED_TIEUT],
+  ㅍ: [
+    ['M.03 0 L.97 0', 'M.26 0 L.29 1', 'M.74 0 L.71 1', 'M0 1 L1 1'],
+    ['M.06 0 L.94 0', 'M.27 .25 L.34 .95', 'M.73 .2 L.64 .95', 'M0 1 L1 1'],
+  ],
 };
 
 /** Forms that replace CONSONANT_FORMS in a position. Beside a vowel, a base line rises toward it. */
@@ -43,7 +49,7 @@ export const POSITIONAL_FORMS: Record<ConsonantPosition, Partial<Record<string, 
     ㄷ: [['M0 0 L.88 0', 'M0 0 L0 1 Q.55 1 1 .95']],
     ㄹ: [['M0 0 L.88 0 L.88 .48', 'M0 .48 L.88 .48', 'M0 .48 L0 1 Q.55 1 1 .96']],
     ㅋ: [SWEEPING_KIEUK, UPRIGHT_KIEUK],
-    ㅌ: [['M0 0 L.88 0', 'M0 .48 L.84 .48', 'M0 0 L0 1 Q.55 1 1 .96']],
+    ㅌ: [['M0 0 L.88 0', 'M0 .48 L.84 .48', 'M0 0 L0 1 Q.55 1 1 .96'], DETACHED_TIEUT],
   },
   above: {
     ㄱ: [[LEANING_GIYEOK], [SWEEPING_GIYEOK]],

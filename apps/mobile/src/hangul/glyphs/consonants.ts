@@ -15,34 +15,36 @@ interface ConsonantMetrics {
   height: number;
   /** The drawn width relative to the slot. Closed shapes look wider than open ones. */
   widthScale: number;
+  /** The largest width per unit of height, which keeps a shape from flattening in a low slot. */
+  maxAspectRatio: number;
 }
 
 const METRICS: Record<string, ConsonantMetrics> = {
-  ㄱ: { height: 0.22, widthScale: 1 },
-  ㄴ: { height: 0.2, widthScale: 0.98 },
-  ㄷ: { height: 0.22, widthScale: 0.98 },
-  ㄹ: { height: 0.27, widthScale: 0.98 },
-  ㅁ: { height: 0.23, widthScale: 0.92 },
-  ㅂ: { height: 0.27, widthScale: 0.92 },
-  ㅅ: { height: 0.25, widthScale: 1.12 },
-  ㅇ: { height: 0.28, widthScale: 1 },
-  ㅈ: { height: 0.25, widthScale: 1.12 },
-  ㅊ: { height: 0.32, widthScale: 1.12 },
-  ㅋ: { height: 0.26, widthScale: 1 },
-  ㅌ: { height: 0.26, widthScale: 0.98 },
-  ㅍ: { height: 0.23, widthScale: 1.08 },
-  ㅎ: { height: 0.38, widthScale: 1.1 },
+  ㄱ: { height: 0.22, widthScale: 1, maxAspectRatio: 3.6 },
+  ㄴ: { height: 0.2, widthScale: 0.98, maxAspectRatio: 3.6 },
+  ㄷ: { height: 0.22, widthScale: 0.98, maxAspectRatio: 3 },
+  ㄹ: { height: 0.27, widthScale: 0.98, maxAspectRatio: 2.5 },
+  ㅁ: { height: 0.23, widthScale: 0.92, maxAspectRatio: 2.5 },
+  ㅂ: { height: 0.27, widthScale: 0.92, maxAspectRatio: 2.2 },
+  ㅅ: { height: 0.25, widthScale: 1.12, maxAspectRatio: 2.1 },
+  ㅇ: { height: 0.29, widthScale: 1, maxAspectRatio: 2 },
+  ㅈ: { height: 0.26, widthScale: 1.12, maxAspectRatio: 2.1 },
+  ㅊ: { height: 0.34, widthScale: 1.12, maxAspectRatio: 1.75 },
+  ㅋ: { height: 0.26, widthScale: 1, maxAspectRatio: 3 },
+  ㅌ: { height: 0.26, widthScale: 0.98, maxAspectRatio: 2.5 },
+  ㅍ: { height: 0.23, widthScale: 1.08, maxAspectRatio: 2.9 },
+  ㅎ: { height: 0.41, widthScale: 1.1, maxAspectRatio: 1.42 },
 };
 
 const MAX_CIRCLE_WIDTH_RATIO = 1.3;
 const MAX_CIRCLE_HEIGHT_RATIO = 1.15;
 const TICK_HEIGHT_FRACTION = 0.23;
 const MIN_TICK_HEIGHT = 0.075;
-const HIEUT_GAP_FRACTION = 0.24;
-const MIN_HIEUT_GAP = 0.068;
+const HIEUT_GAP_FRACTION = 0.26;
+const MIN_HIEUT_GAP = 0.072;
 const PAIR_GAP = 0.095;
 /** The gap before the foot of a second ㅅ or ㅈ, which leaves white space above itself. */
-const DIAGONAL_PAIR_GAP = 0.068;
+const DIAGONAL_PAIR_GAP = 0.074;
 
 export function getPreferredHeight(consonant: string): number {
   return Math.max(...splitJamo(consonant).map((part) => METRICS[part].height));
@@ -95,8 +97,10 @@ function drawBasicConsonant(consonant: string, box: Box, position: ConsonantPosi
 export function drawConsonant(consonant: string, slot: Box, position: ConsonantPosition): Form[] {
   const [first, second] = splitJamo(consonant);
   if (second === undefined) {
-    const width = (slot.right - slot.left) * METRICS[first].widthScale;
-    return drawBasicConsonant(first, resizeBox(slot, width, slot.bottom - slot.top), position);
+    const { widthScale, maxAspectRatio } = METRICS[first];
+    const height = slot.bottom - slot.top;
+    const width = Math.min((slot.right - slot.left) * widthScale, height * maxAspectRatio);
+    return drawBasicConsonant(first, resizeBox(slot, width, height), position);
   }
   const centerX = (slot.left + slot.right) / 2;
   const gap = 'ㅅㅈ'.includes(second) ? DIAGONAL_PAIR_GAP : PAIR_GAP;

@@ -15,10 +15,10 @@ import {
 const BASIC_SLOT: Box = { left: 0.25, top: 0.27, right: 0.75, bottom: 0.73 };
 const WIDE_SLOT: Box = { left: 0.22, top: 0.35, right: 0.78, bottom: 0.65 };
 const TICKED_SLOT: Box = { left: 0.26, top: 0.2, right: 0.74, bottom: 0.8 };
-const PAIR_SLOT: Box = { left: 0.17, top: 0.29, right: 0.83, bottom: 0.71 };
+const PAIR_SLOT: Box = { left: 0.18, top: 0.3, right: 0.82, bottom: 0.7 };
 
 const BAR_Y: Record<BarType, number> = { ㅗ: 0.65, ㅜ: 0.34, ㅡ: 0.5 };
-const MIXED_BAR_Y: Record<BarType, number> = { ㅗ: 0.63, ㅜ: 0.48, ㅡ: 0.57 };
+const MIXED_BAR_Y: Record<BarType, number> = { ㅗ: 0.63, ㅜ: 0.48, ㅡ: 0.55 };
 
 const STEM_COLUMNS: Record<StemType, number[]> = {
   ㅏ: [0.42],
@@ -29,11 +29,11 @@ const STEM_COLUMNS: Record<StemType, number[]> = {
 };
 
 const MIXED_STEM_COLUMNS: Record<StemType, number[]> = {
-  ㅏ: [0.67],
-  ㅐ: [0.62, 0.81],
-  ㅓ: [0.75],
-  ㅔ: [0.66, 0.82],
-  ㅣ: [0.74],
+  ㅏ: [0.65],
+  ㅐ: [0.6, 0.79],
+  ㅓ: [0.74],
+  ㅔ: [0.63, 0.79],
+  ㅣ: [0.72],
 };
 
 /** Returns the taught slot of consonant, then any other proportion in which people write it. */
@@ -45,7 +45,7 @@ export function getSingleConsonantSlots(consonant: string): Box[] {
 }
 
 function placeBar(bar: BarShape, stem?: StemShape): BarPlacement {
-  const left = 0.18;
+  const left = 0.2;
   const right = stem ? MIXED_STEM_COLUMNS[stem.type][0] - 0.09 : 1 - left;
   return {
     ...bar,
@@ -53,7 +53,8 @@ function placeBar(bar: BarShape, stem?: StemShape): BarPlacement {
     right,
     y: (stem ? MIXED_BAR_Y : BAR_Y)[bar.type],
     tickCenterX: (left + right) / 2,
-    maxTickLength: stem ? 0.26 : 0.33,
+    tickSpacing: 0.24,
+    maxTickLength: stem ? 0.26 : 0.32,
   };
 }
 
@@ -61,11 +62,11 @@ function placeStem(stem: StemShape, bar?: BarShape): StemPlacement {
   return {
     ...stem,
     columns: (bar ? MIXED_STEM_COLUMNS : STEM_COLUMNS)[stem.type],
-    top: 0.18,
-    bottom: 0.82,
+    top: 0.2,
+    bottom: 0.8,
     tickCenterY: bar?.type === 'ㅜ' ? 0.62 : 0.5,
     tickSpacing: 0.21,
-    maxTickLength: bar ? 0.17 : 0.22,
+    maxTickLength: bar ? 0.15 : 0.2,
   };
 }
 

@@ -62,7 +62,7 @@ function getFinalSpan(final: string | null, stems: number[]): Span {
   if (isPair) return { left: 0.19, right: Math.max(0.81, lastStemX + 0.02) };
   if (final === 'ㅇ') return { left: lastStemX - 0.46, right: lastStemX + 0.02 };
   const right = final === 'ㄱ' || final === 'ㅋ' ? lastStemX : lastStemX + 0.025;
-  return { left: right - 0.54, right };
+  return { left: right - (final === 'ㄴ' ? 0.56 : 0.54), right };
 }
 
 export function getSyllableColumns({ initial, vowel, final }: SyllableParts): SyllableColumns {

@@ -7,6 +7,7 @@ import {
   type BarPlacement,
   type BarShape,
   getVowelShape,
+  hasTickUnderBar,
   type StemPlacement,
   type StemShape,
   type VowelPlacement,
@@ -26,7 +27,7 @@ interface Block extends SyllableParts, VowelShape {
 
 const STEM_TOP = 0.09;
 const STEM_BOTTOM = 0.91;
-const STEM_TO_FINAL_GAP = 0.082;
+const STEM_TO_FINAL_GAP = 0.08;
 
 /** Returns whether the ticks of ㅗ or ㅛ rise into the open corner of the initial, as in 고 and 쿄. */
 function hasNestedTicks({ initial, bar }: Block): boolean {
@@ -41,7 +42,9 @@ function getInitialSlot(block: Block): Box {
 
 function getBarTickCenterX(block: Block): number {
   const { left, right } = block.columns.initial;
-  return interpolate(left, right, hasNestedTicks(block) ? 0.38 : 0.5);
+  const isLeftOfCenter =
+    hasNestedTicks(block) || (hasTickUnderBar(block.vowel) && block.final === null);
+  return interpolate(left, right, isLeftOfCenter ? 0.38 : 0.5);
 }
 
 function placeBar(bar: BarShape, block: Block): BarPlacement {
@@ -52,6 +55,7 @@ function placeBar(bar: BarShape, block: Block): BarPlacement {
     ...columns.bar,
     y: rows.barY,
     tickCenterX: getBarTickCenterX(block),
+    tickSpacing: final === null ? 0.25 : 0.21,
     maxTickLength: final === null ? tickSpace : tickSpace * 0.9,
   };
 }
@@ -64,13 +68,13 @@ function getStemBottom({ rows, final }: Block): number {
 }
 
 function getStemTickCenterY(block: Block): number {
-  const { rows, initial, final, bar, stem } = block;
-  if (bar?.type === 'ㅜ') return rows.barY + (final === null ? 0.14 : 0.075);
+  const { rows, initial, final, stem } = block;
+  if (hasTickUnderBar(block.vowel)) return interpolate(rows.barY, rows.finalTop, 0.4);
   if (stem?.type === 'ㅏ' || stem?.type === 'ㅐ') {
     return interpolate(STEM_TOP, getStemBottom(block), final === null ? 0.46 : 0.5);
   }
   // The ticks of ㅓ point at the body of the initial, which in ㅊ and ㅎ is below the bar.
-  return interpolate(rows.initialTop, rows.initialBottom, 'ㅊㅎ'.includes(initial) ? 0.62 : 0.48);
+  return interpolate(rows.initialTop, rows.initialBottom, 'ㅊㅎ'.includes(initial) ? 0.58 : 0.48);
 }
 
 function placeStem(stem: StemShape, block: Block): StemPlacement {
@@ -81,7 +85,7 @@ function placeStem(stem: StemShape, block: Block): StemPlacement {
     top: Math.min(STEM_TOP, rows.initialTop),
     bottom: getStemBottom(block),
     tickCenterY: getStemTickCenterY(block),
-    tickSpacing: final === null ? 0.22 : 0.16,
+    tickSpacing: final === null ? 0.22 : 0.17,
     maxTickLength: stem.type === 'ㅓ' ? 0.21 : 0.16,
   };
 }

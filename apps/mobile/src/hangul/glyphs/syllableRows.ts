@@ -4,7 +4,7 @@ import { clamp } from '../geometry';
 import { splitJamo } from '../jamo';
 import type { SyllableParts } from '../syllable';
 import { getPreferredHeight } from './consonants';
-import { type BarType, getVowelShape } from './vowels';
+import { type BarType, getVowelShape, hasTickUnderBar } from './vowels';
 
 /** The y of each boundary. Without a bar or a final, that row has no content. */
 export interface SyllableRows {
@@ -31,10 +31,12 @@ const GAPS_WITHOUT_FINAL: Record<BarType, BarGaps> = {
 };
 
 const GAPS_WITH_FINAL: Record<BarType, BarGaps> = {
-  ㅗ: { aboveBar: 0.185, belowBar: 0.115 },
-  ㅜ: { aboveBar: 0.105, belowBar: 0.19 },
+  ㅗ: { aboveBar: 0.2, belowBar: 0.115 },
+  ㅜ: { aboveBar: 0.105, belowBar: 0.2 },
   ㅡ: { aboveBar: 0.125, belowBar: 0.13 },
 };
+
+const TWO_TICK_GAPS: BarGaps = { aboveBar: 0.1, belowBar: 0.245 };
 
 function distributeRows(top: number, bottom: number, heights: RowHeights): SyllableRows {
   const { initial, aboveBar, belowBar, final } = heights;
@@ -72,7 +74,8 @@ function getRowsWithFinal(initial: string, vowel: string, final: string): Syllab
     return distributeRows(top, 0.9, { ...heights, aboveBar: 0, belowBar: 0.125 });
   }
   const margin = clamp(0.2 - 0.19 * (initialHeight + finalHeight), 0.065, 0.115);
-  const heights = { initial: initialHeight, ...GAPS_WITH_FINAL[bar.type], final: finalHeight };
+  const gaps = hasTickUnderBar(vowel) ? TWO_TICK_GAPS : GAPS_WITH_FINAL[bar.type];
+  const heights = { initial: initialHeight, ...gaps, final: finalHeight };
   return distributeRows(margin, 1.005 - margin, heights);
 }
 

@@ -28,6 +28,7 @@ export interface BarPlacement extends BarShape {
   right: number;
   y: number;
   tickCenterX: number;
+  tickSpacing: number;
   maxTickLength: number;
 }
 
@@ -71,15 +72,19 @@ const DOWN = { x: 0, y: 1 };
 const LEFT = { x: -1, y: 0 };
 
 /** The distance that a tick keeps from the centre line of a consonant. */
-const TICK_CLEARANCE = 0.072;
+const TICK_CLEARANCE = 0.076;
 const RISING_BAR_SLOPE = -0.25;
-const BAR_TICK_SPACING = 0.25;
 /** The fraction by which the first of two stems is shorter at each end. */
 const INNER_STEM_INSET = 0.04;
 
 export function getVowelShape(vowel: string): VowelShape {
   const parts = splitJamo(vowel);
   return { bar: BAR_SHAPES[parts[0]], stem: STEM_SHAPES[parts[parts.length - 1]] };
+}
+
+/** Returns whether the tick of the stem shares the space under the bar with the tick of ㅜ. */
+export function hasTickUnderBar(vowel: string): boolean {
+  return vowel === 'ㅝ' || vowel === 'ㅞ';
 }
 
 function getTickPositions(tickCount: number, center: number, spacing: number): number[] {
@@ -103,12 +108,12 @@ function getFreeLength(anchors: Point[], direction: Point, obstacles: Point[]): 
 }
 
 function drawBarPart(bar: BarPlacement, slope: number, obstacles: Point[]): Form {
-  const { type, left, right, y, tickCount, tickCenterX, maxTickLength } = bar;
+  const { type, left, right, y, tickCount, tickCenterX, tickSpacing, maxTickLength } = bar;
   const barPath = createLinePath(
     { x: left, y: y + slope * (left - tickCenterX) },
     { x: right, y: y + slope * (right - tickCenterX) },
   );
-  const anchors = getTickPositions(tickCount, tickCenterX, BAR_TICK_SPACING).map((x) => ({ x, y }));
+  const anchors = getTickPositions(tickCount, tickCenterX, tickSpacing).map((x) => ({ x, y }));
   const freeLength = getFreeLength(anchors, type === 'ㅗ' ? UP : DOWN, obstacles);
   const tickLength = Math.min(maxTickLength, freeLength);
   return type === 'ㅗ'
