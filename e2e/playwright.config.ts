@@ -1,4 +1,9 @@
-import { defineConfig, type Project, type ViewportSize } from '@playwright/test';
+import {
+  defineConfig,
+  type PlaywrightTestOptions,
+  type Project,
+  type ViewportSize,
+} from '@playwright/test';
 import path from 'node:path';
 
 import {
@@ -23,11 +28,13 @@ const LAYOUT_TEST_LANGUAGES: Language[] = ['de', 'ru', 'th', 'ar'];
 
 const SERVER_START_TIMEOUT_MS = 600_000;
 const RUN_DIRECTORY = path.join(OUTPUT_DIRECTORY, `e2e-${PREVIEW_PORT}`);
+const API_LOG_PATH = path.join(RUN_DIRECTORY, 'api.log');
 const EXPORT_DIRECTORY = `dist/${PREVIEW_PORT}`;
 
 const apiServer = {
   name: 'api',
-  command: 'go run -C apps/api ./dev',
+  // The request log goes to a file. Its last lines are printed if the server fails.
+  command: `mkdir -p "${RUN_DIRECTORY}" && go run -C apps/api ./dev 2> "${API_LOG_PATH}" || tail "${API_LOG_PATH}" >&2`,
   cwd: REPOSITORY_DIRECTORY,
   url: `${API_URL}/readyz`,
   timeout: SERVER_START_TIMEOUT_MS,
@@ -58,7 +65,7 @@ function createScreenshotProject(
   name: string,
   viewport: ViewportSize,
   language: Language = 'en',
-): Project<TestOptions> {
+): Project<PlaywrightTestOptions & TestOptions> {
   return { name, testDir: 'screenshots', use: { viewport, language } };
 }
 

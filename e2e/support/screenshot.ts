@@ -10,7 +10,8 @@ const MAX_FRAME_COUNT = 6;
 export async function saveStableScreenshot(page: Page, outputPath: string): Promise<void> {
   await page.waitForFunction(
     () =>
-      document.fonts.status === 'loaded' && [...document.images].every((image) => image.complete),
+      document.fonts.status === 'loaded' &&
+      Array.from(document.images).every((image) => image.complete),
   );
   let frame = await page.screenshot();
   for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount += 1) {

@@ -4,9 +4,9 @@ import { Button, Modal, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { addSampleCards } from './addSampleCards';
-import type { Services } from '../../src/services/services';
 import { DevOptionRow } from './DevOptionRow';
 import { useDevMenuVisibility } from './useDevMenuVisibility';
+import type { Services } from '../../src/services/services';
 import { colors, spacing } from '../../src/theme';
 
 export function DevMenu({ services }: { services: Services }): ReactElement {

@@ -1,7 +1,7 @@
+import { previewLanguageStore } from './PreviewLocale';
 import type { Settings } from '../../src/features/settings/settingsStore';
 import { deviceKeyValueStorage } from '../../src/services/device/keyValueStorage';
 import type { KeyValueStorage } from '../../src/services/keyValueStorage';
-import { previewLanguageStore } from './PreviewLocale';
 
 function observeUiLanguage(key: string, value: string | null): void {
   // A pattern, unlike JSON.parse, leaves an unreadable record for the app to handle.

@@ -1,3 +1,4 @@
+/// <reference lib="dom.iterable" />
 import type { PixelSize, ViewCapture } from '../../src/services/viewCapture';
 
 /** Matches a CSS url() that refers to neither inline data nor an element of the same document. */
