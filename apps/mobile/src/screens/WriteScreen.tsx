@@ -1,6 +1,83 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 
-export function WriteScreen(_props: StaticScreenProps<{ cardId: string }>): ReactNode {
-  return null;
+import { AppText } from '../components/AppText';
+import { Notice } from '../components/Notice';
+import { Screen } from '../components/Screen';
+import { useCard, useCardRepository } from '../features/cards/cardHooks';
+import { CardStepHeader } from '../features/cards/CardStepHeader';
+import { findSelectedTranslation, getMessageStatus } from '../features/translation/translation';
+import { useCardTranslations } from '../features/translation/useCardTranslations';
+import { MessageField } from '../features/write/MessageField';
+import { OccasionPicker } from '../features/write/OccasionPicker';
+import { RecipientField } from '../features/write/RecipientField';
+import { SavedIndicator } from '../features/write/SavedIndicator';
+import { SignatureField } from '../features/write/SignatureField';
+import { WriteActions } from '../features/write/WriteActions';
+import { spacing } from '../theme';
+
+/** The cursor of a longer message can be far below the field's top, so the system scrolls to it. */
+const MAX_SCROLLED_MESSAGE_LENGTH = 80;
+
+export function WriteScreen({ route }: StaticScreenProps<{ cardId: string }>): ReactNode {
+  const { cardId } = route.params;
+  const { t } = useTranslation('write');
+  const cards = useCardRepository();
+  const card = useCard(cardId);
+  const translation = findSelectedTranslation(card, useCardTranslations(card) ?? []);
+  const messageStatus = getMessageStatus(card, translation);
+  const scrollRef = useRef<ScrollView>(null);
+  const messageInputRef = useRef<TextInput>(null);
+  const messageOffsetRef = useRef(0);
+  const isMessageShort = card.sourceText.length <= MAX_SCROLLED_MESSAGE_LENGTH;
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (isMessageShort && messageInputRef.current?.isFocused())
+        scrollRef.current?.scrollTo({ y: messageOffsetRef.current, animated: false });
+    });
+    return () => subscription.remove();
+  }, [isMessageShort]);
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={
+        <CardStepHeader
+          cardId={cardId}
+          step="write"
+          title={t(card.status === 'draft' ? 'title' : 'editTitle')}
+          trailing={<SavedIndicator cardId={cardId} />}
+        />
+      }
+      footer={<WriteActions card={card} isTranslated={messageStatus === 'translated'} />}
+    >
+      <View style={styles.occasion}>
+        <AppText variant="captionStrong">{t('occasion')}</AppText>
+        <OccasionPicker
+          selectedOccasion={card.occasion}
+          onSelect={(occasion) => cards.updateCard(cardId, { occasion })}
+        />
+      </View>
+      <RecipientField card={card} />
+      <View
+        style={styles.message}
+        onLayout={({ nativeEvent }) => {
+          messageOffsetRef.current = nativeEvent.layout.y;
+        }}
+      >
+        <MessageField card={card} inputRef={messageInputRef} />
+      </View>
+      {messageStatus === 'changed' && <Notice tone="info" message={t('messageChanged')} />}
+      <SignatureField card={card} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  occasion: { gap: spacing.xs + 2 },
+  // The language button's touch target provides the space above the label.
+  message: { marginTop: -spacing.md },
+});
