@@ -11,6 +11,8 @@ import { type ColorName, colors } from '../../theme';
 interface Props {
   /** One syllable or jamo: hasGuide(character) must hold. */
   character: string;
+  /** Draws only the guide stroke at this index. */
+  strokeIndex?: number;
   /** The side in points. Without it, the glyph covers its square parent. */
   size?: number;
   color?: ColorName;
@@ -23,12 +25,14 @@ const NUMBER_RADIUS = 0.042;
 /** The model strokes of character. */
 export function GuideGlyph({
   character,
+  strokeIndex,
   size,
   color = 'guide',
   penWidth = getPenWidth(character),
   isNumbered = false,
 }: Props): ReactNode {
-  const strokes = getGuideStrokes(character);
+  const allStrokes = getGuideStrokes(character);
+  const strokes = strokeIndex === undefined ? allStrokes : [allStrokes[strokeIndex]];
 
   return (
     <InkLayer size={size}>
@@ -42,7 +46,12 @@ export function GuideGlyph({
       />
       {isNumbered &&
         getStrokeNumberCenters(strokes, NUMBER_RADIUS).map((center, index) => (
-          <StrokeNumber key={index} order={index + 1} center={center} radius={NUMBER_RADIUS} />
+          <StrokeNumber
+            key={index}
+            order={strokes[index].order}
+            center={center}
+            radius={NUMBER_RADIUS}
+          />
         ))}
     </InkLayer>
   );

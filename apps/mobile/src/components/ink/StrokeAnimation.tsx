@@ -48,6 +48,7 @@ export function StrokeAnimation({
   return (
     <View
       aria-hidden
+      testID="stroke-animation"
       style={size === undefined ? StyleSheet.absoluteFill : { width: size, height: size }}
     >
       {/* A changed source blanks the native player, so each source gets its own view. */}

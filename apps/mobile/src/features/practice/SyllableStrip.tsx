@@ -1,0 +1,54 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { PlanEntry } from './practicePlan';
+import { SYLLABLE_TILE_GAP, SYLLABLE_TILE_SIZE, SyllableTile } from './SyllableTile';
+import { useLayoutSize } from '../../components/useLayoutSize';
+import { ltrStyle, spacing } from '../../theme';
+
+interface Props {
+  plan: PlanEntry[];
+  currentSyllable: string;
+  onSelect(syllable: string): void;
+}
+
+/** The syllables to practise, in one row that keeps the current one centred. */
+export function SyllableStrip({ plan, currentSyllable, onSelect }: Props): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const [{ width }, handleLayout] = useLayoutSize({ width: 0, height: 0 });
+  const currentIndex = plan.findIndex(({ syllable }) => syllable === currentSyllable);
+
+  useEffect(() => {
+    if (width === 0) return;
+    const tileOffset = spacing.lg + currentIndex * (SYLLABLE_TILE_SIZE + SYLLABLE_TILE_GAP);
+    const x = Math.max(0, tileOffset - (width - SYLLABLE_TILE_SIZE) / 2);
+    scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
+  }, [currentIndex, width, isMotionReduced]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onLayout={handleLayout}
+      style={[styles.strip, ltrStyle]}
+      contentContainerStyle={styles.tiles}
+    >
+      {plan.map((entry, index) => (
+        <SyllableTile
+          key={entry.syllable}
+          entry={entry}
+          isCurrent={index === currentIndex}
+          onSelect={onSelect}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginBottom: spacing.xs },
+  tiles: { gap: SYLLABLE_TILE_GAP, paddingHorizontal: spacing.lg },
+});
