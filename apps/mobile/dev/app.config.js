@@ -9,9 +9,6 @@ module.exports = {
   ...productionConfig,
   name: 'Ttobak Dev',
   slug: 'ttobak-dev',
-  scheme: 'ttobak-dev',
   platforms: [...productionConfig.platforms, 'web'],
-  ios: { ...productionConfig.ios, bundleIdentifier: `${expo.ios.bundleIdentifier}.dev` },
-  android: { ...productionConfig.android, package: `${expo.android.package}.dev` },
   web: { bundler: 'metro', output: 'single', favicon: productionConfig.icon },
 };
