@@ -1,0 +1,75 @@
+import type { CellStroke } from './cardInk';
+import { INK_BOX_SIZE } from '../../../components/ink/inkStroke';
+import type { Box } from '../../../hangul/geometry';
+import { isSyllable } from '../../../hangul/syllable';
+
+/** A written cell, scaled and trimmed for a line of text. */
+export interface InkGlyph {
+  /** In units of the text size. */
+  width: number;
+  /**
+   * The centre lines as relative SVG commands, with INK_BOX_SIZE units per text size. They start at
+   * the glyph's left edge, at the middle of the line's height.
+   */
+  path: string;
+}
+
+/** These lengths are in units of the text size. */
+export const INK_PEN_WIDTH = 0.052;
+const SYLLABLE_SIZE = 0.62;
+const CELL_SIZE = 0.85;
+const SIDE_BEARING = 0.06;
+
+/** Limits the enlargement of a cell that holds only a short stroke. */
+const MAX_SYLLABLE_SCALE = 2;
+
+/** Keyed by the first stroke: a cell that changes gets new stroke objects. */
+const glyphCache = new WeakMap<CellStroke, InkGlyph>();
+
+function getBounds(strokes: readonly CellStroke[]): Box {
+  const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  for (const { points } of strokes) {
+    for (const point of points) {
+      bounds.left = Math.min(bounds.left, point[0]);
+      bounds.right = Math.max(bounds.right, point[0]);
+      bounds.top = Math.min(bounds.top, point[1]);
+      bounds.bottom = Math.max(bounds.bottom, point[1]);
+    }
+  }
+  return bounds;
+}
+
+function createInkGlyph(character: string, strokes: readonly CellStroke[]): InkGlyph {
+  const { left, top, right, bottom } = getBounds(strokes);
+  // Syllables get one size and one middle line. Size and height tell "." from "·" and "o" from "O".
+  const isNormalized = isSyllable(character);
+  const scale = isNormalized
+    ? Math.min(MAX_SYLLABLE_SCALE, SYLLABLE_SIZE / Math.max(right - left, bottom - top))
+    : CELL_SIZE;
+  const middleY = isNormalized ? (top + bottom) / 2 : 0.5;
+
+  const commands: string[] = [];
+  let penX = 0;
+  let penY = 0;
+  for (const { points } of strokes) {
+    points.forEach((point, pointIndex) => {
+      const x = Math.round(((point[0] - left) * scale + SIDE_BEARING) * INK_BOX_SIZE);
+      const y = Math.round((point[1] - middleY) * scale * INK_BOX_SIZE);
+      commands.push(`${pointIndex === 0 ? 'm' : 'l'}${x - penX} ${y - penY}`);
+      penX = x;
+      penY = y;
+    });
+    // A tap has no length, and needs a segment to be drawn as a dot.
+    commands.push('h1');
+    penX += 1;
+  }
+  return { width: (right - left) * scale + 2 * SIDE_BEARING, path: commands.join('') };
+}
+
+export function getInkGlyph(character: string, strokes: readonly CellStroke[]): InkGlyph {
+  const cachedGlyph = glyphCache.get(strokes[0]);
+  if (cachedGlyph) return cachedGlyph;
+  const glyph = createInkGlyph(character, strokes);
+  glyphCache.set(strokes[0], glyph);
+  return glyph;
+}
