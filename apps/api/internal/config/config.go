@@ -4,6 +4,7 @@ package config
 import (
 	"errors"
 	"fmt"
+	"reflect"
 	"time"
 
 	"github.com/caarlos0/env/v11"
@@ -26,6 +27,11 @@ type Section interface {
 // Load parses one section. The error names each missing or invalid variable.
 func Load[S Section](variables Variables) (S, error) {
 	section, err := env.ParseAsWithOptions[S](env.Options{Environment: variables})
+	// A ParseError names the struct field, not the variable.
+	if parseError, isParseError := errors.AsType[env.ParseError](err); isParseError {
+		field, _ := reflect.TypeFor[S]().FieldByName(parseError.Name)
+		return section, fmt.Errorf("%s is invalid: %w", field.Tag.Get("env"), err)
+	}
 	if err != nil {
 		return section, err
 	}
