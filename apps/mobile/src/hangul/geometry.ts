@@ -14,6 +14,9 @@ export interface Box {
   bottom: number;
 }
 
+// Read once: a lookup of the global Math for every point is slow in an interpreter and in Jest.
+const { sqrt } = Math;
+
 export function interpolate(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
@@ -25,7 +28,7 @@ export function clamp(value: number, min: number, max: number): number {
 export function getDistance(from: Point, to: Point): number {
   const dx = to.x - from.x;
   const dy = to.y - from.y;
-  return Math.sqrt(dx * dx + dy * dy);
+  return sqrt(dx * dx + dy * dy);
 }
 
 export function getStrokeLength(stroke: Stroke): number {

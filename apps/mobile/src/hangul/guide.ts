@@ -1,6 +1,7 @@
 import { clamp, getStrokeLength, interpolate, type Point } from './geometry';
-import { drawCharacter } from './glyphs/character';
-import { samplePath } from './glyphs/path';
+import { drawJamo, getCharacterJamo } from './glyphs/character';
+import { samplePoints } from './glyphs/form';
+import { fitPath } from './glyphs/path';
 import { isJamo } from './jamo';
 import { memoize } from './memoize';
 import { isSyllable } from './syllable';
@@ -31,13 +32,17 @@ const SPARSE_INK_LENGTH = 2;
 const DENSE_INK_LENGTH = 5.2;
 
 const createGuideStrokes = memoize(GUIDE_CACHE_SIZE, (character): GuideStroke[] =>
-  drawCharacter(character)
-    .flatMap(({ jamo, forms }, jamoIndex) => forms[0].map((path) => ({ jamo, jamoIndex, path })))
-    .map((stroke, index) => {
-      const points = samplePath(stroke.path);
+  getCharacterJamo(character)
+    .flatMap((jamo, jamoIndex) =>
+      drawJamo(character, jamoIndex)[0].map((stroke) => ({ jamo, jamoIndex, stroke })),
+    )
+    .map(({ jamo, jamoIndex, stroke }, index) => {
+      const points = samplePoints(stroke);
       return {
-        ...stroke,
         order: index + 1,
+        jamo,
+        jamoIndex,
+        path: fitPath(stroke.shape, stroke.box),
         points,
         start: points[0],
         end: points[points.length - 1],

@@ -1,6 +1,6 @@
 // Least-squares alignment of strokes to their guides: one scale and one offset per axis.
 import { clamp, type Point } from '../geometry';
-import type { StrokePair } from './templates';
+import type { StrokePair } from './strokeRule';
 
 export interface AlignmentLimits {
   /** The largest enlargement; its inverse is the largest reduction. */
@@ -36,9 +36,10 @@ function getAxisMoments(pairs: StrokePair[], axis: keyof Point): AxisMoments {
   let guideSquareSum = 0;
   let productSum = 0;
   for (const { stroke, guide } of pairs) {
-    for (let index = 0; index < guide.length; index++) {
+    const { points } = guide;
+    for (let index = 0; index < points.length; index++) {
       const strokeValue = axis === 'x' ? stroke[index].x : stroke[index].y;
-      const guideValue = axis === 'x' ? guide[index].x : guide[index].y;
+      const guideValue = axis === 'x' ? points[index].x : points[index].y;
       strokeSum += strokeValue;
       guideSum += guideValue;
       strokeSquareSum += strokeValue * strokeValue;
@@ -46,7 +47,7 @@ function getAxisMoments(pairs: StrokePair[], axis: keyof Point): AxisMoments {
       productSum += strokeValue * guideValue;
     }
   }
-  const count = pairs.length * pairs[0].guide.length;
+  const count = pairs.length * pairs[0].stroke.length;
   const strokeMean = strokeSum / count;
   const guideMean = guideSum / count;
   return {

@@ -9,8 +9,8 @@ import {
 import { createFailure, type WrittenJamo } from './progress';
 import { findWrongJamoStroke } from './recognition';
 import type { ProgressResult, StrokeFailure } from './results';
-import { findPositionFailure, matchesDirection } from './strokeRule';
-import { pairStrokes, type StrokePair, type Template } from './templates';
+import { findPositionFailure, matchesDirection, type StrokePair } from './strokeRule';
+import { pairStrokes, type Template } from './templates';
 
 interface Mismatch {
   cause: StrokeFailure;
@@ -20,6 +20,8 @@ interface Mismatch {
 const CHARACTER_LIMITS: AlignmentLimits = { maxScale: 5, maxAspectChange: 2, maxShift: Infinity };
 /** How far one jamo of an aligned syllable may differ from its slot at no cost. */
 const JAMO_LIMITS: AlignmentLimits = { maxScale: 1.25, maxAspectChange: 1.3, maxShift: 0.06 };
+/** Every pair of strokes is compared for order, so each stroke is reduced to four points. */
+const ORDER_POINT_INDEXES = [0, 10, 21, 31];
 
 /**
  * Returns whether two strokes are nearer to each other's guides than to their own, by squared
@@ -28,12 +30,12 @@ const JAMO_LIMITS: AlignmentLimits = { maxScale: 1.25, maxAspectChange: 1.3, max
  */
 function areSwapped(first: StrokePair, second: StrokePair): boolean {
   let dotProduct = 0;
-  for (let index = 0; index < first.guide.length; index++) {
+  for (const index of ORDER_POINT_INDEXES) {
     dotProduct +=
       (second.stroke[index].x - first.stroke[index].x) *
-        (second.guide[index].x - first.guide[index].x) +
+        (second.guide.points[index].x - first.guide.points[index].x) +
       (second.stroke[index].y - first.stroke[index].y) *
-        (second.guide[index].y - first.guide[index].y);
+        (second.guide.points[index].y - first.guide.points[index].y);
   }
   return dotProduct < 0;
 }
@@ -45,9 +47,9 @@ function findSwappedIndex(pairs: StrokePair[]): number {
 }
 
 function findRuleMismatch(alignedPairs: StrokePair[]): Mismatch | null {
-  for (const [index, { stroke, guide }] of alignedPairs.entries()) {
+  for (const [index, pair] of alignedPairs.entries()) {
     // The direction matched before the alignment, so a mismatch now comes from the proportions.
-    const cause = matchesDirection(stroke, guide) ? findPositionFailure(stroke, guide) : 'shape';
+    const cause = matchesDirection(pair) ? findPositionFailure(pair) : 'shape';
     if (cause) return { cause, index };
   }
   return null;
@@ -84,7 +86,7 @@ export function checkCompleteAttempt(
   if (swappedIndex !== -1) return createFailure('order', ink[swappedIndex], expected[swappedIndex]);
 
   for (const [jamoIndex, jamo] of writtenJamo.entries()) {
-    const wrongIndex = findWrongJamoStroke(character, jamoIndex, jamo.ink);
+    const wrongIndex = findWrongJamoStroke(character, jamoIndex, jamo);
     const mismatch: Mismatch | null =
       wrongIndex === null
         ? findFormMismatch(jamo, writtenJamo.length > 1 ? transform : null)

@@ -1,6 +1,6 @@
 import type { InkStroke } from './ink';
 import type { StrokeFailure } from './results';
-import { addsCorner, lacksCorner, matchesDirection } from './strokeRule';
+import { matchesBend, matchesDirection } from './strokeRule';
 import { pairStroke, type TemplateStroke } from './templates';
 
 /** Names the cause for ink that does not follow the direction of expected. */
@@ -10,7 +10,7 @@ export function diagnoseDirectionMismatch(
   isLaterStroke: boolean,
 ): StrokeFailure {
   const { stroke, guide } = pairStroke(ink, expected);
-  if (matchesDirection([...stroke].reverse(), guide)) return 'direction';
+  if (matchesDirection({ stroke: [...stroke].reverse(), guide })) return 'direction';
   if (isLaterStroke) return 'order';
-  return lacksCorner(stroke, guide) || addsCorner(stroke, guide) ? 'shape' : 'direction';
+  return matchesBend({ stroke, guide }) ? 'direction' : 'shape';
 }

@@ -2,7 +2,7 @@
 import { getExtent, resampleStroke, type Stroke } from '../geometry';
 import { removeEntryHook, removeExitHook } from './dehook';
 import { simplifyStroke } from './simplify';
-import { POINT_COUNT } from './strokeRule';
+import { type Guide, POINT_COUNT } from './strokeRule';
 
 export interface InkStroke {
   /** The index in the caller's strokes, which can include accidental taps. */
@@ -10,6 +10,8 @@ export interface InkStroke {
   points: Stroke;
   withoutEntryHook: Stroke;
   withoutExitHook: Stroke;
+  /** Caches the direction rule, because many forms of a jamo have the same guide stroke. */
+  directionMatches: Map<Guide, boolean>;
 }
 
 const MAX_TAP_EXTENT = 0.02;
@@ -31,7 +33,7 @@ function prepareStroke(stroke: Stroke, sourceIndex: number): InkStroke {
     removeEntryHook(simplified),
     removeExitHook(simplified),
   ].map((variant) => (variant === simplified ? points : resampleStroke(variant, POINT_COUNT)));
-  return { sourceIndex, points, withoutEntryHook, withoutExitHook };
+  return { sourceIndex, points, withoutEntryHook, withoutExitHook, directionMatches: new Map() };
 }
 
 /** Drops accidental taps, removes jitter, and resamples each stroke to POINT_COUNT points. */

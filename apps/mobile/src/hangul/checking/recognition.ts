@@ -1,16 +1,32 @@
 // Detects ink that is within tolerance of the expected jamo but is a different one: ㅌ for ㄹ.
 import { getStrokeLength, type Stroke } from '../geometry';
+import { drawJamo, getCharacterJamo } from '../glyphs/character';
 import { ALL_JAMO, isJamo } from '../jamo';
+import { memoize } from '../memoize';
 import { composeSyllable, FINALS, getSyllableJamo, INITIALS, VOWELS } from '../syllable';
 import { type AlignmentLimits, alignPairs } from './alignment';
 import type { InkStroke } from './ink';
+import type { WrittenJamo } from './progress';
 import { getDirectionCosine, getMeanDistance } from './strokeRule';
-import { followsDirection, getTemplatesByJamo, pairStrokes, type Template } from './templates';
+import { createTemplates, followsDirection, pairStrokes, type Template } from './templates';
 
 interface JamoFit {
   error: number;
   worstStrokeIndex: number;
 }
+
+/** Jamo with equal stroke counts and similar directions. The stroke rule separates all others. */
+const CONFUSABLE_GROUPS = [
+  'ㄱㄴㅡㅣ',
+  'ㄲㄷㅅㅈㅋㅏㅗ',
+  'ㅓㅜㅢ',
+  'ㄹㅌ',
+  'ㅐㅚ',
+  'ㅈㅊㅔㅟㅠ',
+  'ㅆㅉ',
+  'ㅒㅘ',
+  'ㅍㅖㅝ',
+];
 
 /** Proportions tell ㅓ from ㅢ, so recognition stretches less than the stroke rule does. */
 const RECOGNITION_LIMITS: AlignmentLimits = {
@@ -23,12 +39,12 @@ const CLEARLY_BETTER_RATIO = 0.85;
 const DIRECTION_WEIGHT = 0.3;
 /** Makes a narrow ㄱ fit ㄱ better than it fits a ㅣ with a long entry hook. */
 const HOOK_WEIGHT = 0.35;
+const CONFUSABLE_CACHE_SIZE = 64;
 
-function getFollowedTemplates(character: string, jamoIndex: number, ink: InkStroke[]): Template[] {
-  return getTemplatesByJamo(character)[jamoIndex].filter(
-    (template) =>
-      template.length === ink.length &&
-      ink.every((stroke, index) => followsDirection(stroke, template[index])),
+function followsTemplate(ink: InkStroke[], template: Template): boolean {
+  return (
+    template.length === ink.length &&
+    ink.every((stroke, index) => followsDirection(stroke, template[index]))
   );
 }
 
@@ -39,19 +55,19 @@ function getHookFraction({ points }: InkStroke, dehooked: Stroke): number {
 /** Returns a cost per stroke, in box units, for its distance, its direction and its removed hook. */
 function getStrokeErrors(ink: InkStroke[], template: Template): number[] {
   const pairs = pairStrokes(ink, template);
-  return alignPairs(pairs, RECOGNITION_LIMITS).map(({ stroke, guide }, index) => {
+  return alignPairs(pairs, RECOGNITION_LIMITS).map((pair, index) => {
     const hookFraction = getHookFraction(ink[index], pairs[index].stroke);
     return (
-      getMeanDistance(stroke, guide) +
-      DIRECTION_WEIGHT * (1 - getDirectionCosine(stroke, guide)) +
+      getMeanDistance(pair) +
+      DIRECTION_WEIGHT * (1 - getDirectionCosine(pair)) +
       HOOK_WEIGHT * hookFraction ** 2
     );
   });
 }
 
-function fitJamo(character: string, jamoIndex: number, ink: InkStroke[]): JamoFit {
+function fitJamo({ ink, templates }: WrittenJamo): JamoFit {
   let bestFit = { error: Infinity, worstStrokeIndex: 0 };
-  for (const template of getFollowedTemplates(character, jamoIndex, ink)) {
+  for (const template of templates) {
     const errors = getStrokeErrors(ink, template);
     const error = Math.hypot(...errors);
     if (error < bestFit.error)
@@ -67,29 +83,38 @@ function replaceJamo(character: string, jamoIndex: number, replacement: string):
   return composeSyllable({ initial: jamo[0], vowel: jamo[1], final: jamo[2] ?? null });
 }
 
-/** Returns the other characters whose jamo at jamoIndex has the stroke directions of ink. */
-function getSimilarCharacters(character: string, jamoIndex: number, ink: InkStroke[]): string[] {
-  const candidates = isJamo(character) ? ALL_JAMO : [INITIALS, VOWELS, FINALS][jamoIndex];
-  return candidates
-    .filter((jamo) => getFollowedTemplates(jamo, 0, ink).length > 0)
-    .map((jamo) => replaceJamo(character, jamoIndex, jamo))
-    .filter((similar) => similar !== character);
+/** Returns the jamo that resemble the one at jamoIndex of character and can replace it. */
+function getConfusableJamo(character: string, jamoIndex: number): string[] {
+  const expectedJamo = getCharacterJamo(character)[jamoIndex];
+  const groups = CONFUSABLE_GROUPS.filter((group) => group.includes(expectedJamo)).join('');
+  const allowedJamo = isJamo(character) ? ALL_JAMO : [INITIALS, VOWELS, FINALS][jamoIndex];
+  return allowedJamo.filter((jamo) => jamo !== expectedJamo && groups.includes(jamo));
 }
 
+/** Returns, for each jamo of character, the templates of its confusable jamo at that position. */
+const getConfusableTemplates = memoize(CONFUSABLE_CACHE_SIZE, (character): Template[][] =>
+  getCharacterJamo(character).map((_, jamoIndex) => {
+    const forms = getConfusableJamo(character, jamoIndex).flatMap((jamo) =>
+      drawJamo(replaceJamo(character, jamoIndex, jamo), jamoIndex),
+    );
+    return createTemplates(forms, 0);
+  }),
+);
+
 /**
- * Compares ink, the strokes of the jamo at jamoIndex of character, with every jamo that can stand
- * there. If another fits clearly better, returns the index in ink of the stroke that differs most.
+ * Compares written, the jamo at jamoIndex of character, with the jamo that resemble it. If one of
+ * them fits clearly better, returns the index in written.ink of the stroke that differs most.
  */
 export function findWrongJamoStroke(
   character: string,
   jamoIndex: number,
-  ink: InkStroke[],
+  written: WrittenJamo,
 ): number | null {
-  const similarCharacters = getSimilarCharacters(character, jamoIndex, ink);
-  if (similarCharacters.length === 0) return null;
-  const { error, worstStrokeIndex } = fitJamo(character, jamoIndex, ink);
-  const isWrongJamo = similarCharacters.some(
-    (similar) => fitJamo(similar, jamoIndex, ink).error < CLEARLY_BETTER_RATIO * error,
+  const { ink } = written;
+  const templates = getConfusableTemplates(character)[jamoIndex].filter((template) =>
+    followsTemplate(ink, template),
   );
-  return isWrongJamo ? worstStrokeIndex : null;
+  if (templates.length === 0) return null;
+  const { error, worstStrokeIndex } = fitJamo(written);
+  return fitJamo({ ink, templates }).error < CLEARLY_BETTER_RATIO * error ? worstStrokeIndex : null;
 }

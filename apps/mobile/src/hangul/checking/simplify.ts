@@ -1,31 +1,35 @@
-import { getDistance, type Point, type Stroke } from '../geometry';
+import type { Point, Stroke } from '../geometry';
 
 export interface FarthestPoint {
   index: number;
   distance: number;
 }
 
-function getSegmentDistance(point: Point, start: Point, end: Point): number {
-  const dx = end.x - start.x;
-  const dy = end.y - start.y;
-  const squaredLength = dx * dx + dy * dy;
-  const projection = (point.x - start.x) * dx + (point.y - start.y) * dy;
-  if (projection <= 0) return getDistance(point, start);
-  if (projection >= squaredLength) return getDistance(point, end);
-  return Math.abs((point.x - start.x) * dy - (point.y - start.y) * dx) / Math.sqrt(squaredLength);
-}
-
 /** Returns the point of stroke that is farthest from the segment between its ends. */
 export function findFarthestPoint(stroke: Stroke): FarthestPoint {
-  const farthest = { index: 0, distance: 0 };
-  for (let index = 1; index < stroke.length - 1; index++) {
-    const distance = getSegmentDistance(stroke[index], stroke[0], stroke[stroke.length - 1]);
-    if (distance > farthest.distance) {
-      farthest.index = index;
-      farthest.distance = distance;
+  const lastIndex = stroke.length - 1;
+  const { x: startX, y: startY } = stroke[0];
+  const chordX = stroke[lastIndex].x - startX;
+  const chordY = stroke[lastIndex].y - startY;
+  const squaredChordLength = chordX * chordX + chordY * chordY;
+  let farthestIndex = 0;
+  let maxSquaredDistance = 0;
+  for (let index = 1; index < lastIndex; index++) {
+    let dx = stroke[index].x - startX;
+    let dy = stroke[index].y - startY;
+    const projection = dx * chordX + dy * chordY;
+    if (projection > 0) {
+      const fraction = projection < squaredChordLength ? projection / squaredChordLength : 1;
+      dx -= chordX * fraction;
+      dy -= chordY * fraction;
+    }
+    const squaredDistance = dx * dx + dy * dy;
+    if (squaredDistance > maxSquaredDistance) {
+      farthestIndex = index;
+      maxSquaredDistance = squaredDistance;
     }
   }
-  return farthest;
+  return { index: farthestIndex, distance: Math.sqrt(maxSquaredDistance) };
 }
 
 /** Removes deviations under tolerance from stroke and keeps its corners (Ramer-Douglas-Peucker). */

@@ -1,7 +1,24 @@
 // The rule for one stroke against one guide. Both have POINT_COUNT points, in the same coordinates.
-import { getDistance, getStrokeLength, type Stroke } from '../geometry';
+import { getDistance, getStrokeLength, resampleStroke, type Stroke } from '../geometry';
 import type { StrokeFailure } from './results';
 import { findFarthestPoint } from './simplify';
+
+/** A guide stroke with the properties that the rule needs. */
+export interface Guide {
+  points: Stroke;
+  length: number;
+  isStraight: boolean;
+  hasCorner: boolean;
+  startsDownward: boolean;
+}
+
+/** A stroke of the user and the guide that it is compared with. */
+export interface StrokePair {
+  stroke: Stroke;
+  guide: Guide;
+}
+
+const { sqrt } = Math;
 
 export const POINT_COUNT = 32;
 
@@ -12,80 +29,74 @@ const DIRECTION_WINDOW = 8;
 const MIN_LENGTH_RATIO = 0.35;
 /** Rejects a zigzag that stays close to its guide. */
 const MAX_EXTRA_LENGTH = 0.7;
+
+// Bend is the largest deviation from the chord per unit of length: 0 for ㅡ, 0.35 for a square ㄱ.
 const MIN_GUIDE_CORNER_BEND = 0.125;
 const MIN_INK_CORNER_BEND = 0.165;
 const MAX_STRAIGHT_BEND = 0.07;
 const MAX_WOBBLE_DISTANCE = 0.085;
 
+export function createGuide(vertices: Stroke): Guide {
+  const points = resampleStroke(vertices, POINT_COUNT);
+  const length = getStrokeLength(vertices);
+  const bend = findFarthestPoint(vertices).distance / length;
+  return {
+    points,
+    length,
+    isStraight: bend <= MAX_STRAIGHT_BEND,
+    hasCorner: bend >= MIN_GUIDE_CORNER_BEND,
+    startsDownward: points[1].y - points[0].y > Math.abs(points[1].x - points[0].x),
+  };
+}
+
 /** Returns the mean cosine between the vectors point[i + 8] - point[i] of stroke and guide. */
-export function getDirectionCosine(stroke: Stroke, guide: Stroke): number {
-  const vectorCount = POINT_COUNT - DIRECTION_WINDOW;
+export function getDirectionCosine({ stroke, guide: { points } }: StrokePair): number {
   let cosineSum = 0;
-  for (let index = 0; index < vectorCount; index++) {
-    const strokeX = stroke[index + DIRECTION_WINDOW].x - stroke[index].x;
-    const strokeY = stroke[index + DIRECTION_WINDOW].y - stroke[index].y;
-    const guideX = guide[index + DIRECTION_WINDOW].x - guide[index].x;
-    const guideY = guide[index + DIRECTION_WINDOW].y - guide[index].y;
-    const norm = Math.sqrt(
+  for (let from = 0, to = DIRECTION_WINDOW; to < points.length; from++, to++) {
+    const strokeX = stroke[to].x - stroke[from].x;
+    const strokeY = stroke[to].y - stroke[from].y;
+    const guideX = points[to].x - points[from].x;
+    const guideY = points[to].y - points[from].y;
+    const norm = sqrt(
       (strokeX * strokeX + strokeY * strokeY) * (guideX * guideX + guideY * guideY),
     );
     if (norm > 0) cosineSum += (strokeX * guideX + strokeY * guideY) / norm;
   }
-  return cosineSum / vectorCount;
+  return cosineSum / (points.length - DIRECTION_WINDOW);
 }
 
-export function matchesDirection(stroke: Stroke, guide: Stroke): boolean {
-  return getDirectionCosine(stroke, guide) >= MIN_DIRECTION_COSINE;
-}
-
-export function getMeanDistance(stroke: Stroke, guide: Stroke): number {
+export function getMeanDistance({ stroke, guide: { points } }: StrokePair): number {
   let distanceSum = 0;
-  for (let index = 0; index < POINT_COUNT; index++) {
-    distanceSum += getDistance(stroke[index], guide[index]);
+  for (let index = 0; index < points.length; index++) {
+    distanceSum += getDistance(stroke[index], points[index]);
   }
-  return distanceSum / POINT_COUNT;
+  return distanceSum / points.length;
 }
 
-/** Returns the largest deviation from the chord per unit of length: 0 for ㅡ, 0.35 for a square ㄱ. */
-function getBend(stroke: Stroke): number {
-  return findFarthestPoint(stroke).distance / getStrokeLength(stroke);
+export function matchesDirection(pair: StrokePair): boolean {
+  return getDirectionCosine(pair) >= MIN_DIRECTION_COSINE;
 }
 
-export function isStraight(stroke: Stroke): boolean {
-  return getBend(stroke) <= MAX_STRAIGHT_BEND;
+export function matchesStart({ stroke, guide }: StrokePair): boolean {
+  return getDistance(stroke[0], guide.points[0]) <= MAX_START_DISTANCE;
 }
 
-/** Returns whether stroke is a straight line where guide turns a corner. */
-export function lacksCorner(stroke: Stroke, guide: Stroke): boolean {
-  return getBend(guide) >= MIN_GUIDE_CORNER_BEND && isStraight(stroke);
+/** Returns false for a line where guide has a corner, and for a corner where guide is a line. */
+export function matchesBend({ stroke, guide }: StrokePair): boolean {
+  const deviation = findFarthestPoint(stroke).distance;
+  if (guide.hasCorner) return deviation / getStrokeLength(stroke) > MAX_STRAIGHT_BEND;
+  if (!guide.isStraight || deviation <= MAX_WOBBLE_DISTANCE) return true;
+  return deviation / getStrokeLength(stroke) < MIN_INK_CORNER_BEND;
 }
 
-/** Returns whether stroke turns a corner, larger than a wobble, where guide is a straight line. */
-export function addsCorner(stroke: Stroke, guide: Stroke): boolean {
-  return (
-    findFarthestPoint(stroke).distance > MAX_WOBBLE_DISTANCE &&
-    getBend(stroke) >= MIN_INK_CORNER_BEND &&
-    isStraight(guide)
-  );
-}
-
-export function matchesStart(stroke: Stroke, guide: Stroke): boolean {
-  return getDistance(stroke[0], guide[0]) <= MAX_START_DISTANCE;
-}
-
-function matchesLength(stroke: Stroke, guide: Stroke): boolean {
+function matchesLength({ stroke, guide }: StrokePair): boolean {
   const length = getStrokeLength(stroke);
-  const guideLength = getStrokeLength(guide);
-  return length >= MIN_LENGTH_RATIO * guideLength && length <= guideLength + MAX_EXTRA_LENGTH;
+  return length >= MIN_LENGTH_RATIO * guide.length && length <= guide.length + MAX_EXTRA_LENGTH;
 }
 
-/** Applies the start and shape rules to a stroke whose direction already matches guide. */
-export function findPositionFailure(stroke: Stroke, guide: Stroke): StrokeFailure | null {
-  if (!matchesStart(stroke, guide)) return 'start';
-  const hasGuideShape =
-    getMeanDistance(stroke, guide) <= MAX_MEAN_DISTANCE &&
-    matchesLength(stroke, guide) &&
-    !lacksCorner(stroke, guide) &&
-    !addsCorner(stroke, guide);
-  return hasGuideShape ? null : 'shape';
+/** Applies the start and shape rules to a stroke whose direction already matches its guide. */
+export function findPositionFailure(pair: StrokePair): StrokeFailure | null {
+  if (!matchesBend(pair)) return 'shape';
+  if (!matchesStart(pair)) return 'start';
+  return getMeanDistance(pair) <= MAX_MEAN_DISTANCE && matchesLength(pair) ? null : 'shape';
 }

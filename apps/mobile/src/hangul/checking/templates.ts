@@ -1,14 +1,14 @@
 // The accepted forms of each jamo of a character, as sequences of strokes to compare ink with.
-import { resampleStroke, type Stroke } from '../geometry';
-import { drawCharacter } from '../glyphs/character';
-import type { Form } from '../glyphs/form';
-import { samplePath, splitSubpaths } from '../glyphs/path';
+import { drawJamo, getCharacterJamo } from '../glyphs/character';
+import { type Form, getVertices, type GlyphStroke } from '../glyphs/form';
+import { splitSubpaths } from '../glyphs/path';
 import { memoize } from '../memoize';
 import type { InkStroke } from './ink';
-import { isStraight, matchesDirection, POINT_COUNT } from './strokeRule';
+import { createGuide, type Guide, matchesDirection, type StrokePair } from './strokeRule';
 
 export interface TemplateStroke {
-  path: string;
+  /** Samples the stroke on first use. Most forms are ruled out before their later strokes. */
+  getGuide: () => Guide;
   /** The index in the character of the taught stroke that this stroke is, or is part of. */
   guideIndex: number;
 }
@@ -16,18 +16,28 @@ export interface TemplateStroke {
 /** One accepted form of one jamo. */
 export type Template = TemplateStroke[];
 
-/** A stroke of the user and the guide that it is compared with. Both have POINT_COUNT points. */
-export interface StrokePair {
-  stroke: Stroke;
-  guide: Stroke;
+const TEMPLATE_CACHE_SIZE = 64;
+
+function splitStroke({ shape, box }: GlyphStroke, guideIndex: number): TemplateStroke[] {
+  return splitSubpaths(shape).map((subpath) => {
+    let guide: Guide | undefined;
+    return {
+      guideIndex,
+      getGuide: () => (guide ??= createGuide(getVertices({ shape: subpath, box }))),
+    };
+  });
 }
 
-const TEMPLATE_CACHE_SIZE = 256;
-const PATH_CACHE_SIZE = 1024;
-
-function createTemplate(form: Form, guideOffset: number): Template {
-  return form.flatMap((formPath, index) =>
-    splitSubpaths(formPath).map((path) => ({ path, guideIndex: guideOffset + index })),
+/** guideOffset is the number of taught strokes in the character before the jamo of forms. */
+export function createTemplates(forms: Form[], guideOffset: number): Template[] {
+  // Forms have strokes in common, and sharing their template strokes samples each only once.
+  const sharedStrokes = new Map<GlyphStroke, TemplateStroke[]>();
+  return forms.map((form) =>
+    form.flatMap((stroke, index) => {
+      const templateStrokes = sharedStrokes.get(stroke) ?? splitStroke(stroke, guideOffset + index);
+      sharedStrokes.set(stroke, templateStrokes);
+      return templateStrokes;
+    }),
   );
 }
 
@@ -35,25 +45,21 @@ function createTemplate(form: Form, guideOffset: number): Template {
 export const getTemplatesByJamo = memoize(TEMPLATE_CACHE_SIZE, (character): Template[][] => {
   const templatesByJamo: Template[][] = [];
   let guideOffset = 0;
-  for (const { forms } of drawCharacter(character)) {
-    templatesByJamo.push(forms.map((form) => createTemplate(form, guideOffset)));
+  for (const jamoIndex of getCharacterJamo(character).keys()) {
+    const forms = drawJamo(character, jamoIndex);
+    templatesByJamo.push(createTemplates(forms, guideOffset));
     guideOffset += forms[0].length;
   }
   return templatesByJamo;
 });
 
-const analyzePath = memoize(PATH_CACHE_SIZE, (path) => {
-  const guide = resampleStroke(samplePath(path), POINT_COUNT);
-  const startsDownward = guide[1].y - guide[0].y > Math.abs(guide[1].x - guide[0].x);
-  return { guide, startsDownward, isLine: isStraight(guide) };
-});
-
 /** Pairs ink with a template stroke, without a hook that cannot be part of that stroke. */
-export function pairStroke(ink: InkStroke, { path }: TemplateStroke): StrokePair {
-  const { guide, startsDownward, isLine } = analyzePath(path);
-  if (startsDownward && ink.withoutEntryHook !== ink.points)
+export function pairStroke(ink: InkStroke, templateStroke: TemplateStroke): StrokePair {
+  const guide = templateStroke.getGuide();
+  if (guide.startsDownward && ink.withoutEntryHook !== ink.points) {
     return { stroke: ink.withoutEntryHook, guide };
-  return { stroke: isLine ? ink.withoutExitHook : ink.points, guide };
+  }
+  return { stroke: guide.isStraight ? ink.withoutExitHook : ink.points, guide };
 }
 
 export function pairStrokes(ink: InkStroke[], template: Template): StrokePair[] {
@@ -61,6 +67,8 @@ export function pairStrokes(ink: InkStroke[], template: Template): StrokePair[] 
 }
 
 export function followsDirection(ink: InkStroke, templateStroke: TemplateStroke): boolean {
-  const { stroke, guide } = pairStroke(ink, templateStroke);
-  return matchesDirection(stroke, guide);
+  const pair = pairStroke(ink, templateStroke);
+  const isMatch = ink.directionMatches.get(pair.guide) ?? matchesDirection(pair);
+  ink.directionMatches.set(pair.guide, isMatch);
+  return isMatch;
 }

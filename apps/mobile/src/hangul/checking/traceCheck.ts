@@ -11,11 +11,11 @@ function isNearerStroke(
   candidate: TemplateStroke,
   expectedDistance: number,
 ): boolean {
-  const { stroke, guide } = pairStroke(ink, candidate);
+  const pair = pairStroke(ink, candidate);
   return (
-    getMeanDistance(stroke, guide) < expectedDistance &&
-    matchesDirection(stroke, guide) &&
-    findPositionFailure(stroke, guide) === null
+    getMeanDistance(pair) < expectedDistance &&
+    matchesDirection(pair) &&
+    findPositionFailure(pair) === null
   );
 }
 
@@ -24,14 +24,13 @@ function checkTracedStroke(
   expected: TemplateStroke,
   later: TemplateStroke[],
 ): StrokeFailure | null {
-  const { stroke, guide } = pairStroke(ink, expected);
-  const distance = getMeanDistance(stroke, guide);
+  const pair = pairStroke(ink, expected);
+  const distance = getMeanDistance(pair);
   const isLaterStroke = later.some((candidate) => isNearerStroke(ink, candidate, distance));
-  if (!matchesDirection(stroke, guide))
-    return diagnoseDirectionMismatch(ink, expected, isLaterStroke);
+  if (!matchesDirection(pair)) return diagnoseDirectionMismatch(ink, expected, isLaterStroke);
   if (isLaterStroke) return 'order';
   // The start dot is visible here, so an entry hook must also begin near it.
-  return matchesStart(ink.points, guide) ? findPositionFailure(stroke, guide) : 'start';
+  return matchesStart({ ...pair, stroke: ink.points }) ? findPositionFailure(pair) : 'start';
 }
 
 /**

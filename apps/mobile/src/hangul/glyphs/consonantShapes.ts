@@ -1,9 +1,11 @@
 // Every path fills the unit box; consonants.ts scales it to a slot.
-import type { Form } from './form';
 import { createCirclePath } from './path';
 
 /** Where a consonant is relative to its vowel. A single jamo is drawn like a final: below. */
 export type ConsonantPosition = 'beside' | 'above' | 'below';
+
+/** The shape of each stroke of one form. In a list of forms, the first is the taught one. */
+export type ShapeForm = string[];
 
 const UPRIGHT_GIYEOK = 'M0 0 L1 0 L1 1';
 const LEANING_GIYEOK = 'M0 0 L1 0 Q1 .55 .93 1';
@@ -17,7 +19,7 @@ const SWEEPING_KIEUK = [SWEEPING_GIYEOK, 'M.02 .42 L.866 .39'];
 const DETACHED_TIEUT = ['M0 0 L.94 0', 'M0 .42 L.94 .42', 'M0 .42 L0 1 L1 1'];
 
 /** The forms of the consonants that scale freely. ㅇ, ㅊ and ㅎ are assembled from the parts below. */
-export const CONSONANT_FORMS: Record<string, Form[]> = {
+export const CONSONANT_FORMS: Record<string, ShapeForm[]> = {
   ㄱ: [[UPRIGHT_GIYEOK], [SWEEPING_GIYEOK]],
   ㄴ: [['M0 0 L0 1 L1 1']],
   ㄷ: [['M0 0 L.97 0', 'M0 0 L0 1 L1 1']],
@@ -42,7 +44,7 @@ export const CONSONANT_FORMS: Record<string, Form[]> = {
 };
 
 /** Forms that replace CONSONANT_FORMS in a position. Beside a vowel, a base line rises toward it. */
-export const POSITIONAL_FORMS: Record<ConsonantPosition, Partial<Record<string, Form[]>>> = {
+export const POSITIONAL_FORMS: Record<ConsonantPosition, Partial<Record<string, ShapeForm[]>>> = {
   beside: {
     ㄱ: [[SWEEPING_GIYEOK], [UPRIGHT_GIYEOK]],
     ㄴ: [['M0 0 L0 1 Q.55 1 1 .94']],
@@ -59,7 +61,7 @@ export const POSITIONAL_FORMS: Record<ConsonantPosition, Partial<Record<string, 
 };
 
 /** A circle that starts at 12, at 11 and at 1 o'clock. */
-export const CIRCLE_FORMS: Form[] = [0, 30, -30].map((degrees) => [createCirclePath(degrees)]);
+export const CIRCLE_FORMS: ShapeForm[] = [0, 30, -30].map((degrees) => [createCirclePath(degrees)]);
 
 /** The tick of ㅊ and ㅎ drawn →, ↘ and ↓, in a box whose bottom edge is the bar. */
-export const TICK_FORMS: Form[] = [['M.3 0 L.7 0'], ['M.38 -.2 L.62 .6'], ['M.5 -.2 L.5 1']];
+export const TICK_FORMS: ShapeForm[] = [['M.3 0 L.7 0'], ['M.38 -.2 L.62 .6'], ['M.5 -.2 L.5 1']];

@@ -5,10 +5,10 @@ import {
   CONSONANT_FORMS,
   type ConsonantPosition,
   POSITIONAL_FORMS,
+  type ShapeForm,
   TICK_FORMS,
 } from './consonantShapes';
-import { combineAlternatives, type Form } from './form';
-import { fitPath } from './path';
+import { combineForms, type Form } from './form';
 
 interface ConsonantMetrics {
   /** The preferred height in a syllable of three rows. */
@@ -56,8 +56,8 @@ function resizeBox(box: Box, width: number, height: number): Box {
   return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };
 }
 
-function fitForms(forms: Form[], box: Box): Form[] {
-  return forms.map((form) => form.map((path) => fitPath(path, box)));
+function fitForms(forms: ShapeForm[], box: Box): Form[] {
+  return forms.map((form) => form.map((shape) => ({ shape, box })));
 }
 
 function drawCircle(box: Box): Form[] {
@@ -74,17 +74,16 @@ function drawHieutBody(box: Box): Form[] {
     right: interpolate(box.left, box.right, 0.9),
     bottom: box.bottom,
   };
-  const bar = fitPath('M0 0 L1 0', box);
-  return drawCircle(circleBox).map((circle) => [bar, ...circle]);
+  return combineForms(fitForms([['M0 0 L1 0']], box), drawCircle(circleBox));
 }
 
 function drawTickedConsonant(consonant: 'ㅊ' | 'ㅎ', box: Box): Form[] {
   const barY = box.top + Math.max(MIN_TICK_HEIGHT, (box.bottom - box.top) * TICK_HEIGHT_FRACTION);
   const bodyBox = { ...box, top: barY };
-  return combineAlternatives([
+  return combineForms(
     fitForms(TICK_FORMS, { ...box, bottom: barY }),
     consonant === 'ㅊ' ? fitForms(CONSONANT_FORMS.ㅈ, bodyBox) : drawHieutBody(bodyBox),
-  ]);
+  );
 }
 
 function drawBasicConsonant(consonant: string, box: Box, position: ConsonantPosition): Form[] {
@@ -104,8 +103,8 @@ export function drawConsonant(consonant: string, slot: Box, position: ConsonantP
   }
   const centerX = (slot.left + slot.right) / 2;
   const gap = 'ㅅㅈ'.includes(second) ? DIAGONAL_PAIR_GAP : PAIR_GAP;
-  return combineAlternatives([
+  return combineForms(
     drawBasicConsonant(first, { ...slot, right: centerX - gap / 2 }, position),
     drawBasicConsonant(second, { ...slot, left: centerX + gap / 2 }, position),
-  ]);
+  );
 }

@@ -14,6 +14,7 @@ import {
 
 const BASIC_SLOT: Box = { left: 0.25, top: 0.27, right: 0.75, bottom: 0.73 };
 const WIDE_SLOT: Box = { left: 0.22, top: 0.35, right: 0.78, bottom: 0.65 };
+const NARROW_SLOT: Box = { left: 0.33, top: 0.25, right: 0.67, bottom: 0.75 };
 const TICKED_SLOT: Box = { left: 0.26, top: 0.2, right: 0.74, bottom: 0.8 };
 const PAIR_SLOT: Box = { left: 0.18, top: 0.3, right: 0.82, bottom: 0.7 };
 
@@ -40,8 +41,8 @@ const MIXED_STEM_COLUMNS: Record<StemType, number[]> = {
 export function getSingleConsonantSlots(consonant: string): Box[] {
   if (splitJamo(consonant).length > 1) return [PAIR_SLOT];
   if ('ㅊㅎ'.includes(consonant)) return [TICKED_SLOT];
-  // Alignment stretches a stroke but cannot move its corner along it, so corners need a second slot.
-  return 'ㄱㄴㄷㅋ'.includes(consonant) ? [BASIC_SLOT, WIDE_SLOT] : [BASIC_SLOT];
+  // Alignment stretches a stroke but cannot move its corner along it, so corners need more slots.
+  return 'ㄱㄴㄷㅋ'.includes(consonant) ? [BASIC_SLOT, WIDE_SLOT, NARROW_SLOT] : [BASIC_SLOT];
 }
 
 function placeBar(bar: BarShape, stem?: StemShape): BarPlacement {

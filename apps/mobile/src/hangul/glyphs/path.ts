@@ -4,16 +4,12 @@ import { type Box, interpolate, type Point } from '../geometry';
 import { memoize } from '../memoize';
 
 const COORDINATE_PAIR = /(-?[\d.]+) (-?[\d.]+)/g;
-const MAX_POINT_SPACING = 0.025;
+const MAX_CURVE_STEP = 0.1;
 const CIRCLE_SEGMENT_COUNT = 8;
-const PATH_CACHE_SIZE = 1024;
+const PATH_CACHE_SIZE = 128;
 
 function formatPoint({ x, y }: Point): string {
   return `${Math.round(x * 1000) / 1000} ${Math.round(y * 1000) / 1000}`;
-}
-
-export function createLinePath(start: Point, end: Point): string {
-  return `M${formatPoint(start)} L${formatPoint(end)}`;
 }
 
 function getCirclePoint(radius: number, degrees: number): Point {
@@ -51,16 +47,25 @@ export function splitSubpaths(path: string): string[] {
   return path.split(/ (?=M)/);
 }
 
-/** Returns a polyline along path. Each segment is sampled separately, which keeps every corner. */
-export const samplePath = memoize(PATH_CACHE_SIZE, (path): Point[] => {
+function getCoordinates(path: string): Point[] {
+  return Array.from(path.matchAll(COORDINATE_PAIR), ([, x, y]) => ({ x: Number(x), y: Number(y) }));
+}
+
+/** Each segment is sampled separately, which keeps every corner. */
+function sampleCurvedPath(path: string): Point[] {
   const segments = new SvgPathProperties(path).getParts();
   const points = [segments[0].start];
   for (const segment of segments) {
-    const stepCount = Math.ceil(segment.length / MAX_POINT_SPACING);
+    const stepCount = Math.ceil(segment.length / MAX_CURVE_STEP);
     for (let step = 1; step < stepCount; step++) {
       points.push(segment.getPointAtLength((segment.length * step) / stepCount));
     }
     points.push(segment.end);
   }
   return points;
-});
+}
+
+/** Returns the vertices of a polyline that follows path, which has one subpath. */
+export const flattenPath = memoize(PATH_CACHE_SIZE, (path): Point[] =>
+  path.includes('Q') ? sampleCurvedPath(path) : getCoordinates(path),
+);

@@ -1,9 +1,9 @@
 // A vowel has a bar (its long horizontal stroke), one or two stems (long vertical strokes), or both.
 // Ticks are the short strokes attached to them.
-import { interpolate, type Point } from '../geometry';
+import { interpolate } from '../geometry';
 import { splitJamo } from '../jamo';
-import type { Form } from './form';
-import { createLinePath } from './path';
+import { combineForms, createLine, type Form, type GlyphStroke } from './form';
+import { getTickLength } from './tickLength';
 
 export type BarType = 'ㅗ' | 'ㅜ' | 'ㅡ';
 export type StemType = 'ㅏ' | 'ㅐ' | 'ㅓ' | 'ㅔ' | 'ㅣ';
@@ -71,8 +71,6 @@ const UP = { x: 0, y: -1 };
 const DOWN = { x: 0, y: 1 };
 const LEFT = { x: -1, y: 0 };
 
-/** The distance that a tick keeps from the centre line of a consonant. */
-const TICK_CLEARANCE = 0.076;
 const RISING_BAR_SLOPE = -0.25;
 /** The fraction by which the first of two stems is shorter at each end. */
 const INNER_STEM_INSET = 0.04;
@@ -92,67 +90,48 @@ function getTickPositions(tickCount: number, center: number, spacing: number): n
   return Array.from({ length: tickCount }, (_, index) => first + index * spacing);
 }
 
-/** Returns how far ticks can extend from all anchors along direction and stay clear of obstacles. */
-function getFreeLength(anchors: Point[], direction: Point, obstacles: Point[]): number {
-  let length = Infinity;
-  for (const anchor of anchors) {
-    for (const { x, y } of obstacles) {
-      const along = (x - anchor.x) * direction.x + (y - anchor.y) * direction.y;
-      const across = (x - anchor.x) * direction.y - (y - anchor.y) * direction.x;
-      if (along > 0 && Math.abs(across) < TICK_CLEARANCE) {
-        length = Math.min(length, along - Math.sqrt(TICK_CLEARANCE ** 2 - across ** 2));
-      }
-    }
-  }
-  return length;
-}
-
-function drawBarPart(bar: BarPlacement, slope: number, obstacles: Point[]): Form {
+function drawBarPart(bar: BarPlacement, slope: number, obstacles: GlyphStroke[]): Form {
   const { type, left, right, y, tickCount, tickCenterX, tickSpacing, maxTickLength } = bar;
-  const barPath = createLinePath(
+  const barStroke = createLine(
     { x: left, y: y + slope * (left - tickCenterX) },
     { x: right, y: y + slope * (right - tickCenterX) },
   );
   const anchors = getTickPositions(tickCount, tickCenterX, tickSpacing).map((x) => ({ x, y }));
-  const freeLength = getFreeLength(anchors, type === 'ㅗ' ? UP : DOWN, obstacles);
-  const tickLength = Math.min(maxTickLength, freeLength);
+  const tickLength = getTickLength(anchors, type === 'ㅗ' ? UP : DOWN, maxTickLength, obstacles);
   return type === 'ㅗ'
-    ? [...anchors.map((end) => createLinePath({ x: end.x, y: y - tickLength }, end)), barPath]
-    : [
-        barPath,
-        ...anchors.map((start) => createLinePath(start, { x: start.x, y: y + tickLength })),
-      ];
+    ? [...anchors.map((end) => createLine({ x: end.x, y: y - tickLength }, end)), barStroke]
+    : [barStroke, ...anchors.map((start) => createLine(start, { x: start.x, y: y + tickLength }))];
 }
 
-function drawStems({ columns, top, bottom }: StemPlacement): string[] {
+function drawStems({ columns, top, bottom }: StemPlacement): Form {
   return columns.map((x, index) => {
     const inset = index < columns.length - 1 ? INNER_STEM_INSET : 0;
-    return createLinePath(
+    return createLine(
       { x, y: interpolate(top, bottom, inset) },
       { x, y: interpolate(top, bottom, 1 - inset) },
     );
   });
 }
 
-function drawStemPart(stem: StemPlacement, obstacles: Point[]): Form {
+function drawStemPart(stem: StemPlacement, obstacles: GlyphStroke[]): Form {
   const { type, columns, tickCount, tickCenterY, tickSpacing, maxTickLength } = stem;
   const [x, secondX] = columns;
-  const stemPaths = drawStems(stem);
+  const stemStrokes = drawStems(stem);
   const anchors = getTickPositions(tickCount, tickCenterY, tickSpacing).map((y) => ({ x, y }));
   if (type === 'ㅓ' || type === 'ㅔ') {
-    const startX = x - Math.min(maxTickLength, getFreeLength(anchors, LEFT, obstacles));
-    return [...anchors.map((end) => createLinePath({ x: startX, y: end.y }, end)), ...stemPaths];
+    const startX = x - getTickLength(anchors, LEFT, maxTickLength, obstacles);
+    return [...anchors.map((end) => createLine({ x: startX, y: end.y }, end)), ...stemStrokes];
   }
   const endX = type === 'ㅐ' ? secondX : x + maxTickLength;
-  const tickPaths = anchors.map((start) => createLinePath(start, { x: endX, y: start.y }));
-  return [stemPaths[0], ...tickPaths, ...stemPaths.slice(1)];
+  const tickStrokes = anchors.map((start) => createLine(start, { x: endX, y: start.y }));
+  return [stemStrokes[0], ...tickStrokes, ...stemStrokes.slice(1)];
 }
 
 /** The bar of a mixed vowel has a second form that rises and meets the stem, as in brush style. */
 function drawBarForms(
   bar: BarPlacement,
   stem: StemPlacement | undefined,
-  obstacles: Point[],
+  obstacles: GlyphStroke[],
 ): Form[] {
   const levelForm = drawBarPart(bar, 0, obstacles);
   if (!stem) return [levelForm];
@@ -160,9 +139,9 @@ function drawBarForms(
   return [levelForm, drawBarPart({ ...bar, right }, RISING_BAR_SLOPE, obstacles)];
 }
 
-/** Returns the forms of a vowel. Its ticks stop short of obstacles, the points of the consonants. */
-export function drawVowel({ bar, stem }: VowelPlacement, obstacles: Point[]): Form[] {
+/** Returns the forms of a vowel. Its ticks stop short of obstacles, the consonants' strokes. */
+export function drawVowel({ bar, stem }: VowelPlacement, obstacles: GlyphStroke[]): Form[] {
   const barForms = bar ? drawBarForms(bar, stem, obstacles) : [[]];
   const stemForm = stem ? drawStemPart(stem, obstacles) : [];
-  return barForms.map((barForm) => [...barForm, ...stemForm]);
+  return combineForms(barForms, [stemForm]);
 }

@@ -1,3 +1,4 @@
+import { ALL_JAMO } from '../jamo';
 import { composeSyllable, decomposeSyllable, FINALS, INITIALS, VOWELS } from '../syllable';
 
 export const ALL_SYLLABLES: readonly string[] = INITIALS.flatMap((initial) =>
@@ -5,6 +6,8 @@ export const ALL_SYLLABLES: readonly string[] = INITIALS.flatMap((initial) =>
     [null, ...FINALS].map((final) => composeSyllable({ initial, vowel, final })),
   ),
 );
+
+export const ALL_CHARACTERS: readonly string[] = [...ALL_JAMO, ...ALL_SYLLABLES];
 
 /** Returns the syllables that differ from syllable in exactly one jamo. */
 export function getNeighborSyllables(syllable: string): string[] {

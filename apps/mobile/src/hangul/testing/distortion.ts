@@ -29,6 +29,15 @@ export const NO_DISTORTION: Distortion = {
   jitter: [{ x: 0, y: 0 }],
 };
 
+/** How much one jamo of a handwritten syllable differs from its slot. */
+export const JAMO_DISTORTION_RANGE: DistortionRange = {
+  minScale: 0.8,
+  maxScale: 1.15,
+  maxShift: 0.04,
+  maxRotationDegrees: 4,
+  maxJitter: 0,
+};
+
 const UNIFORM_STEP_COUNT = 1000;
 const JITTER_OFFSET_COUNT = 61;
 

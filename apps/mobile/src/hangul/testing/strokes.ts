@@ -1,5 +1,5 @@
 import type { Point } from '../geometry';
-import { samplePath } from '../glyphs/path';
+import { flattenPath } from '../glyphs/path';
 import { getGuideStrokes } from '../guide';
 
 /** Returns the strokes of a perfect attempt at character. */
@@ -9,7 +9,11 @@ export function traceGuide(character: string): Point[][] {
 
 /** Returns one stroke for each SVG path. */
 export function drawPaths(...paths: string[]): Point[][] {
-  return paths.map(samplePath);
+  return paths.map(flattenPath);
+}
+
+export function shiftStrokes(strokes: Point[][], dx: number, dy: number): Point[][] {
+  return strokes.map((stroke) => stroke.map(({ x, y }) => ({ x: x + dx, y: y + dy })));
 }
 
 export function reverseStroke(strokes: Point[][], strokeIndex: number): Point[][] {
