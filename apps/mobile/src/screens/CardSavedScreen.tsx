@@ -1,6 +1,72 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-export function CardSavedScreen(_props: StaticScreenProps<{ cardId: string }>): ReactNode {
-  return null;
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { ButtonRow } from '../components/ButtonRow';
+import { Screen } from '../components/Screen';
+import { ScreenHeader } from '../components/ScreenHeader';
+import { useAnnouncement } from '../components/useAnnouncement';
+import { SavedCardCelebration } from '../features/card-maker/export/SavedCardCelebration';
+import { useCardDelivery } from '../features/card-maker/export/useCardDelivery';
+import { PaperButton } from '../features/worksheet/PaperButton';
+import { sizes, spacing } from '../theme';
+
+/** The card's largest size, as shares of the content width and the window height. */
+const CARD_WIDTH_SHARE = 0.66;
+const CARD_HEIGHT_SHARE = 0.42;
+
+export function CardSavedScreen({ route }: StaticScreenProps<{ cardId: string }>): ReactNode {
+  const { cardId } = route.params;
+  const { t } = useTranslation(['cardMaker', 'common']);
+  const navigation = useNavigation();
+  const window = useWindowDimensions();
+  const { exportView, activeMethod, deliverCard } = useCardDelivery(cardId);
+  const cardBounds = {
+    width: Math.min(window.width, sizes.maxContentWidth) * CARD_WIDTH_SHARE,
+    height: window.height * CARD_HEIGHT_SHARE,
+  };
+  useAnnouncement(t('saved.title'));
+
+  return (
+    <Screen
+      header={<ScreenHeader />}
+      contentStyle={styles.content}
+      footer={
+        <>
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              icon={Share}
+              label={t('common:share')}
+              isBusy={activeMethod !== null}
+              onPress={() => deliverCard('share')}
+            />
+            <PaperButton cardId={cardId} />
+          </ButtonRow>
+          <Button
+            label={t('common:done')}
+            onPress={() => navigation.dispatch(StackActions.popToTop())}
+          />
+          {exportView}
+        </>
+      }
+    >
+      <SavedCardCelebration cardId={cardId} bounds={cardBounds} />
+      <AppText role="heading" variant="display" isCentered style={styles.title}>
+        {t('saved.title')}
+      </AppText>
+      <AppText color="textMuted" isCentered>
+        {t('saved.message')}
+      </AppText>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', gap: spacing.xs, paddingTop: spacing.sm },
+  title: { marginTop: spacing.xl },
+});

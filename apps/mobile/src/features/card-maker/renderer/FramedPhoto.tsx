@@ -6,6 +6,7 @@ import type { CardPhoto } from './cardContent';
 import { createPerforatedEdge } from './edgePaths';
 import { OverflowSvg } from './OverflowSvg';
 import type { Size } from '../../../components/useLayoutSize';
+import { ltrStyle } from '../../../theme';
 import type { PhotoFrameId } from '../design/cardDesign';
 import { cardPalette } from '../design/cardPalette';
 import { layOutPhotoFrame } from '../photo/photoFrames';
@@ -32,7 +33,7 @@ export function FramedPhoto({ photo, frameId, longerSide, onLoad }: Props): Reac
   const stampPath = frameId === 'stamp' ? createPerforatedEdge(size, longerSide / 11) : null;
 
   return (
-    <View aria-hidden style={size}>
+    <View aria-hidden style={[ltrStyle, size]}>
       {stampPath ? (
         <OverflowSvg {...size} margin={shadowOffset}>
           <Path

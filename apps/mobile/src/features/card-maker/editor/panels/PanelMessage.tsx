@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { usePanelMetrics } from './usePanelMetrics';
+import { AppText } from '../../../../components/AppText';
+import { Sticker } from '../../../../components/stickers/Sticker';
+import type { StickerId } from '../../../../components/stickers/stickerCatalog';
+import { spacing } from '../../../../theme';
+
+interface Props {
+  stickerId: StickerId;
+  message: string;
+  /** The button under the message. */
+  children: ReactNode;
+}
+
+/** Fills a panel that has no options to show. */
+export function PanelMessage({ stickerId, message, children }: Props): ReactNode {
+  const { previewSize } = usePanelMetrics();
+
+  return (
+    <View style={styles.panel}>
+      <ScrollView contentContainerStyle={styles.row}>
+        <Sticker stickerId={stickerId} size={previewSize} />
+        <AppText variant="caption" style={styles.message}>
+          {message}
+        </AppText>
+      </ScrollView>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1, paddingHorizontal: spacing.lg },
+  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  message: { flex: 1 },
+});
