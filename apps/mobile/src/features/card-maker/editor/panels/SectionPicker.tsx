@@ -8,7 +8,7 @@ interface Props<Value extends string> {
   values: readonly Value[];
   selectedValue: Value;
   getLabel(value: Value): string;
-  onSelect(value: Value): void;
+  onSelect(value: NoInfer<Value>): void;
 }
 
 /** The scrolling row of choices at the top of a panel. */

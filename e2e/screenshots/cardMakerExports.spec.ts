@@ -1,0 +1,54 @@
+import path from 'node:path';
+
+import { CARD_FORMATS } from '../../apps/mobile/src/features/card-maker/design/formats';
+import { TEMPLATES } from '../../apps/mobile/src/features/card-maker/design/templates';
+import {
+  createInk,
+  LONG_CARD,
+  PHOTO_DESIGN,
+  PHOTO_FILE_NAME,
+  SHORT_CARD,
+} from '../../apps/mobile/test/cardMakerFixtures';
+import { createConcertPhoto } from '../../apps/mobile/test/createConcertPhoto';
+import { type AppInstall, createCard, test } from '../support';
+import { OUTPUT_DIRECTORY } from '../support/environment';
+
+test.beforeEach(() => {
+  test.skip(test.info().project.name !== 'phone', 'An export does not depend on the screen size');
+});
+
+/** Writes output/cards/<name>.png. */
+async function exportCard(app: AppInstall, name: string) {
+  const download = await app.downloadFile(app.page.getByRole('button', { name: 'Share' }));
+  await download.saveAs(path.join(OUTPUT_DIRECTORY, 'cards', `${name}.png`));
+}
+
+for (const textMode of ['font', 'ink']) {
+  test(`card exports: every template in ${textMode} mode`, async ({ app, page, t }) => {
+    const documents = { design: { ...TEMPLATES.cake, textMode }, ink: createInk(SHORT_CARD) };
+    await app.open({ cards: [createCard({ ...SHORT_CARD, documents })] });
+    await page.getByText(SHORT_CARD.title).click();
+
+    for (const templateId of Object.keys(TEMPLATES)) {
+      await page.getByRole('button', { name: t(`cardMaker:templates.${templateId}`) }).click();
+      await exportCard(app, `template-${textMode}-${templateId}`);
+    }
+  });
+
+  test(`card exports: the longest letter in every format in ${textMode} mode`, async ({
+    app,
+    page,
+    t,
+  }) => {
+    const card = { ...LONG_CARD, senderName: 'نور الهدى 💜' };
+    const documents = { design: { ...PHOTO_DESIGN, textMode }, ink: createInk(card) };
+    const files = { [PHOTO_FILE_NAME]: createConcertPhoto() };
+    await app.open({ cards: [createCard({ ...card, documents, files })] });
+    await page.getByText(card.title).click();
+
+    for (const format of CARD_FORMATS) {
+      await page.getByRole('radio', { name: t(`cardMaker:formats.${format}`) }).click();
+      await exportCard(app, `longest-${textMode}-${format}`);
+    }
+  });
+}
