@@ -13,7 +13,7 @@ export const CELL_GAP = 8;
 export const MAX_COLUMN_SPAN = 3;
 const TEXT_WIDTH_PER_COLUMN_EM = 1.7;
 /** A word is easier to read in fewer rows, which is worth squares of this relative size. */
-const MIN_RELATIVE_CELL_SIZE = 0.8;
+const MIN_RELATIVE_CELL_SIZE = 0.9;
 
 /** Returns the number of squares that segment covers: one for a syllable, more for a Latin name. */
 export function getColumnSpan(segment: string): number {
