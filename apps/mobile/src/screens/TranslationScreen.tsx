@@ -16,11 +16,13 @@ export function TranslationScreen({ route }: StaticScreenProps<{ cardId: string 
   const { cardId } = route.params;
   const card = useCard(cardId);
   const translations = useCardTranslations(card);
-  const latestRequest = useTranslationStore((state) => state.requests[cardId]);
-  const request = getReusableRequest(latestRequest, card);
+  const storedRequest = useTranslationStore((state) => state.requests[cardId]);
+  const visibleRequest = storedRequest?.isDismissed ? undefined : storedRequest;
+  // The failure of an earlier message no longer applies.
+  const request = getReusableRequest(visibleRequest, card);
 
-  if (isInFlight(latestRequest)) return <TranslationProgress cardId={cardId} />;
-  if (request?.error && !request.isDismissed)
+  if (isInFlight(visibleRequest)) return <TranslationProgress cardId={cardId} />;
+  if (request?.error)
     return <TranslationFailure card={card} error={request.error} options={request.options} />;
   if (card.koreanText === '') return <TranslationEmpty card={card} />;
   if (translations) return <TranslationResult card={card} translations={translations} />;

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView, StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Notice } from '../components/Notice';
@@ -15,11 +15,9 @@ import { OccasionPicker } from '../features/write/OccasionPicker';
 import { RecipientField } from '../features/write/RecipientField';
 import { SavedIndicator } from '../features/write/SavedIndicator';
 import { SignatureField } from '../features/write/SignatureField';
+import { useMessageScroll } from '../features/write/useMessageScroll';
 import { WriteActions } from '../features/write/WriteActions';
 import { spacing } from '../theme';
-
-/** The cursor of a longer message can be far below the field's top, so the system scrolls to it. */
-const MAX_SCROLLED_MESSAGE_LENGTH = 80;
 
 export function WriteScreen({ route }: StaticScreenProps<{ cardId: string }>): ReactNode {
   const { cardId } = route.params;
@@ -28,18 +26,7 @@ export function WriteScreen({ route }: StaticScreenProps<{ cardId: string }>): R
   const card = useCard(cardId);
   const translation = findSelectedTranslation(card, useCardTranslations(card) ?? []);
   const messageStatus = getMessageStatus(card, translation);
-  const scrollRef = useRef<ScrollView>(null);
-  const messageInputRef = useRef<TextInput>(null);
-  const messageOffsetRef = useRef(0);
-  const isMessageShort = card.sourceText.length <= MAX_SCROLLED_MESSAGE_LENGTH;
-
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (isMessageShort && messageInputRef.current?.isFocused())
-        scrollRef.current?.scrollTo({ y: messageOffsetRef.current, animated: false });
-    });
-    return () => subscription.remove();
-  }, [isMessageShort]);
+  const { scrollRef, inputRef, handleFieldLayout } = useMessageScroll(card.sourceText.length);
 
   return (
     <Screen
@@ -62,13 +49,8 @@ export function WriteScreen({ route }: StaticScreenProps<{ cardId: string }>): R
         />
       </View>
       <RecipientField card={card} />
-      <View
-        style={styles.message}
-        onLayout={({ nativeEvent }) => {
-          messageOffsetRef.current = nativeEvent.layout.y;
-        }}
-      >
-        <MessageField card={card} inputRef={messageInputRef} />
+      <View style={styles.message} onLayout={handleFieldLayout}>
+        <MessageField card={card} inputRef={inputRef} />
       </View>
       {messageStatus === 'changed' && <Notice tone="info" message={t('messageChanged')} />}
       <SignatureField card={card} />

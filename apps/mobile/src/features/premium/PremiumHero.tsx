@@ -51,8 +51,14 @@ export function PremiumHero(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: spacing.sm, paddingBottom: spacing.xs },
-  artwork: { flexDirection: 'row', alignItems: 'center', alignSelf: 'center', gap: spacing.sm },
+  hero: { gap: spacing.sm, paddingVertical: spacing.xs },
+  artwork: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   envelope: { marginBottom: spacing.xl, transform: [{ rotate: '-12deg' }] },
   heart: { marginTop: spacing.xl, marginLeft: spacing.md, transform: [{ rotate: '12deg' }] },
 });

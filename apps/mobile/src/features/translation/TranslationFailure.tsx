@@ -32,7 +32,7 @@ export function TranslationFailure({ card, error, options }: Props): ReactNode {
   const { t } = useTranslation(['translation', 'common']);
   const openStep = useOpenStep(card.id);
   const startTranslation = useStartTranslation(card.id);
-  const dismissFailure = useTranslationStore((state) => state.dismissFailure);
+  const dismissRequest = useTranslationStore((state) => state.dismissRequest);
   const failure = getFailure(error.code);
   const message = t(`failures.${failure.name}.message`);
   useAnnouncement(message);
@@ -74,7 +74,7 @@ export function TranslationFailure({ card, error, options }: Props): ReactNode {
           style={styles.notice}
         />
         {card.koreanText !== '' && (
-          <TextButton label={t('keepKorean')} onPress={() => dismissFailure(card.id)} />
+          <TextButton label={t('keepKorean')} onPress={() => dismissRequest(card.id)} />
         )}
       </StateView>
     </TranslationLayout>

@@ -16,12 +16,12 @@ const CASUAL_SUFFIX = createSuffixPattern(
   '.다 .야 .냐 .네 구나 거든 더라 어라 .아라 해라 거라 .렴',
   // A stem contracted with 아 or 어.
   '해 워 줘 봐 돼 둬 뻐 져 쳐 려 겨 혀 켜 셔 껴 보여 몰라 달라 바라 바래 불러 슬퍼 아파 고파 바빠 나빠',
-  '힘내 지내 보내 만나 빛나 신나 생각나 기억나 설레 그래 어때 돌아와 나와 ^와 ^써 ^마 지마',
+  '힘내 지내 보내 만나 빛나 신나 생각나 기억나 설레 그래 어때 돌아와 나와 ^와 ^써 ^마 지마 쉬어',
   // Stems whose final consonant also ends nouns and names, as in 한국어 and 윤아.
   '먹어 죽어 들어 울어 열어 걸어 물어 빌어 멀어 살아 알아 놀아 말아 남아 참아 작아',
   // Suggestions, questions and greetings.
-  '하자 ^가자 나가자 어가자 ^보자 해보자 나자 먹자 놀자 살자 말자 내자 되자 들자 ^자 잘자 잘가',
-  '하지 이지 거지 알지 되지 내지 쁘지 .하니 지내니 거니 할께 ^안녕',
+  '하자 ^가자 나가자 어가자 ^보자 해보자 나자 먹자 놀자 살자 말자 내자 되자 들자 쉬자 르자 즐기자',
+  '하지 이지 거지 알지 되지 내지 쁘지 뭐지 .하니 지내니 거니 할께 릴께 ^안녕 ^자 잘자 잘가',
 );
 
 /** Words that match a casual rule but are nouns, names, adverbs or connectives. */
@@ -56,8 +56,9 @@ export function hasPoliteEnding(word: string): boolean {
 /** Returns whether word, the last of its sentence, is in casual speech (반말). */
 export function hasCasualEnding(word: string, previousWord: string): boolean {
   if (hasPoliteEnding(word) || NEUTRAL_WORD.test(word)) return false;
-  // 해 is also the noun for "year", and 가 the subject particle.
+  // 해 also means "year" and 나 "I", and 가 is also a particle.
   if (word === '해') return !/^(한|그|이번|다음|첫|좋은|새로운)$/.test(previousWord);
+  if (word === '나') return /^(눈물|힘|생각|기억)이?$/.test(previousWord);
   if (word === '가') return previousWord === '잘';
   return (
     CASUAL_SUFFIX.test(word) ||

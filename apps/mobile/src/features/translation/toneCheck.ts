@@ -26,7 +26,9 @@ const PRONOUN =
   /^(당신.*|너희.*|[너넌널]|[네니]가|네게.?|너(는|를|도|만|의|와|랑|가|야|로|라|에게|한테|밖에|뿐|처럼|보다|까지|하고|였|여서|니까|때문|덕|없|같).*)$/;
 /** An auxiliary verb or a quotation particle, which continues the word before it: 축하해 주셔서. */
 const CONTINUATION =
-  /^(주[셔시신실세셨십는고어었면길]|[줘준줄줬]|드[려리린릴립렸]|[봐봤]|보[세려았겠]|달라|이?라[고는])/;
+  /^(주[셔시신실세셨십는고어었면길]|[줘준줄줬]|드[려리린릴립렸]|[봐봤]|보[세려았겠]|마[세시십]|않|못[하할해했]|달라|이?라[고는])/;
+/** Address terms and adverbs that can follow the verb that ends a sentence: 멋있어 오빠. */
+const POSTPOSED_WORD = /^(오빠|언니|누나|형|정말|진짜|많이|너무|항상|언제나|영원히)$/;
 
 /** Quoted spans are titles or citations. A line that is one quotation is checked as it is. */
 function maskQuotedSpans(line: string): string {
@@ -42,9 +44,10 @@ function splitSentences(line: string): string[][] {
 }
 
 function findCasualWord(words: string[], followingWord: string): string | undefined {
+  const lastIndex = words.findLastIndex((word) => !POSTPOSED_WORD.test(word));
   return words.find((word, index) => {
     if (CONTINUATION.test(words[index + 1] ?? followingWord)) return false;
-    const isLast = index === words.length - 1;
+    const isLast = index === lastIndex;
     return isLast ? hasCasualEnding(word, words[index - 1] ?? '') : isStandaloneCasualWord(word);
   });
 }

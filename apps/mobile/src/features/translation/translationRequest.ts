@@ -16,7 +16,7 @@ export const pendingRequestSchema = z.object({
     mode: z.enum(['ai', 'plain']),
     toneAdjustment: z.enum(TONE_ADJUSTMENTS).optional(),
   }),
-  /** True once the user has closed the error. The key stays reusable. */
+  /** True once the user has closed the error or chosen other Korean. The key stays reusable. */
   isDismissed: z.boolean(),
 });
 

@@ -31,10 +31,11 @@ export interface TranslationState extends Omit<TranslationHistory, 'addTranslati
   canRequestTranslation(cardId: string): boolean;
   /**
    * Translates the card's message and stores the result. Resolves to the error code of a failure,
-   * else to null. Does nothing while a request of the card is in flight.
+   * else to null. While a request of the card is in flight, it shows that one and sends none.
    */
   requestTranslation(cardId: string, options: TranslationOptions): Promise<ApiErrorCode | null>;
-  dismissFailure(cardId: string): void;
+  /** Stops showing the card's request. A result that arrives later is stored but not selected. */
+  dismissRequest(cardId: string): void;
 }
 
 export type TranslationStore = StoreApi<TranslationState>;
@@ -64,10 +65,10 @@ export async function loadTranslationStore(dependencies: Dependencies): Promise<
     ),
     canRequestTranslation,
     requestTranslation,
-    dismissFailure,
+    dismissRequest,
     selectTranslation: history.selectTranslation,
     applyLocalTranslation(cardId, content) {
-      dismissFailure(cardId);
+      dismissRequest(cardId);
       return history.applyLocalTranslation(cardId, content);
     },
   }));
@@ -97,9 +98,9 @@ export async function loadTranslationStore(dependencies: Dependencies): Promise<
     }
   }
 
-  function dismissFailure(cardId: string): void {
+  function dismissRequest(cardId: string): void {
     const request = getRequest(cardId);
-    if (request?.error) saveRequest({ ...request, isDismissed: true });
+    if (request) saveRequest({ ...request, isDismissed: true });
   }
 
   function canRequestTranslation(cardId: string): boolean {
@@ -110,7 +111,6 @@ export async function loadTranslationStore(dependencies: Dependencies): Promise<
 
   async function executeRequest(request: PendingRequest): Promise<void> {
     const { cardId, idempotencyKey, message, options } = request;
-    const initialKoreanText = cards.getCard(cardId).koreanText;
     // The key must be on disk before the server can count the request.
     await persistence.flushWrites();
 
@@ -125,21 +125,23 @@ export async function loadTranslationStore(dependencies: Dependencies): Promise<
 
     const translation = convertResponse(request, response, clock.getNow());
     await history.addTranslation(cardId, translation);
-    // Korean that the user entered during the request stays selected.
-    if (cards.getCard(cardId).koreanText === initialKoreanText)
-      await history.selectTranslation(cardId, translation.id);
+    if (!getRequest(cardId)?.isDismissed) await history.selectTranslation(cardId, translation.id);
   }
 
   async function requestTranslation(
     cardId: string,
     options: TranslationOptions,
   ): Promise<ApiErrorCode | null> {
-    if (isInFlight(getRequest(cardId))) return null;
+    const previousRequest = getRequest(cardId);
+    if (previousRequest && isInFlight(previousRequest)) {
+      saveRequest({ ...previousRequest, isDismissed: false });
+      return null;
+    }
     const card = cards.getCard(cardId);
     const request: PendingRequest = {
       cardId,
       idempotencyKey:
-        getReusableRequest(getRequest(cardId), card)?.idempotencyKey ?? system.createUuid(),
+        getReusableRequest(previousRequest, card)?.idempotencyKey ?? system.createUuid(),
       message: getSourceMessage(card),
       options,
       isDismissed: false,

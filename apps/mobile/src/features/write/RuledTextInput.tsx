@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 
 import { getTextDirection, type Language } from '../../locales/languages';
-import { colors } from '../../theme';
+import { colors, ltrStyle } from '../../theme';
 
 interface Props extends TextInputProps {
   language: Language;
@@ -28,7 +28,8 @@ export function RuledTextInput({ language, ...inputProps }: Props): ReactNode {
   const writingDirection = getTextDirection(language);
 
   return (
-    <View>
+    // A right-to-left layout can swap the meaning of textAlign.
+    <View style={ltrStyle}>
       <View style={StyleSheet.absoluteFill}>
         {Array.from({ length: lineCount }, (_, index) => (
           <View key={index} style={[styles.rule, { height: lineHeight }]} />
