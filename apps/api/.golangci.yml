@@ -33,7 +33,7 @@ linters:
       exclude-functions:
         - (io.Closer).Close
         - (io.ReadCloser).Close
-        - (*os.Root).Close
+        - (*ttobak/api/internal/backup.FileStore).Close
         - (*github.com/gorilla/websocket.Conn).Close
         - (*github.com/jackc/pgx/v5.Conn).Close
     gocognit:

@@ -72,7 +72,7 @@ func TestDeletionRemovesAllRowsAndFiles(t *testing.T) {
 	fan := api.newFan()
 	fan.useTranslations(1)
 	fan.buyOffer(entitlement.OfferMonthly)
-	fan.createCardWithPhoto(firstContent)
+	fan.createCardWithPhoto()
 	fan.receiveCode(fanEmail)
 
 	fan.deleteAccount()
@@ -97,7 +97,7 @@ func TestDeletionKeepsOtherUsersData(t *testing.T) {
 	api := startServer(t)
 	otherUser := api.newGuest().signIn(otherEmail)
 	otherUser.useTranslations(1)
-	cardID := otherUser.createCard(firstContent)
+	cardID := otherUser.createCard()
 
 	api.newFan().deleteAccount()
 
@@ -107,7 +107,7 @@ func TestDeletionKeepsOtherUsersData(t *testing.T) {
 
 func TestSameAddressStartsNewAccountAfterDeletion(t *testing.T) {
 	fan := startServer(t).newFan()
-	fan.createCard(firstContent)
+	fan.createCard()
 	fan.deleteAccount()
 
 	actual := fan.signIn(fanEmail)

@@ -20,7 +20,7 @@ const (
 
 func TestCardIsRestoredOnNewPhoneThroughAnotherInstance(t *testing.T) {
 	env := newEnvironment(t)
-	cardID, photoID := env.startInstance().newFan().createCardWithPhoto(firstContent)
+	cardID, photoID := env.startInstance().newFan().createCardWithPhoto()
 
 	newPhone := env.startInstance().newFan()
 
@@ -32,7 +32,7 @@ func TestCardIsRestoredOnNewPhoneThroughAnotherInstance(t *testing.T) {
 
 func TestPutReplacesDocumentAndItsFile(t *testing.T) {
 	fan := startServer(t).newFan()
-	cardID := fan.createCard(firstContent)
+	cardID := fan.createCard()
 
 	actual := decodeBody[contract.CardSummary](fan.putCard(cardID, 1, secondContent, nil))
 
@@ -43,7 +43,7 @@ func TestPutReplacesDocumentAndItsFile(t *testing.T) {
 
 func TestStalePutConflictsAndChangesNothing(t *testing.T) {
 	fan := startServer(t).newFan()
-	cardID := fan.createCard(firstContent)
+	cardID := fan.createCard()
 
 	fan.putCard(cardID, 0, secondContent, nil).requireError(http.StatusPreconditionFailed, contract.ErrorCodeRevisionConflict)
 
@@ -53,7 +53,7 @@ func TestStalePutConflictsAndChangesNothing(t *testing.T) {
 
 func TestRepeatedPutIsNoConflict(t *testing.T) {
 	fan := startServer(t).newFan()
-	cardID, photoID := fan.createCardWithPhoto(firstContent)
+	cardID, photoID := fan.createCardWithPhoto()
 
 	actual := decodeBody[contract.CardSummary](fan.putCard(cardID, 0, firstContent, &photoID))
 
@@ -72,7 +72,7 @@ func TestPutCreatesUnknownCardWhateverItsRevision(t *testing.T) {
 func TestOneOfConcurrentEditsOnTwoInstancesWins(t *testing.T) {
 	env := newEnvironment(t)
 	phones := []client{env.startInstance().newFan(), env.startInstance().newFan()}
-	cardID := phones[0].createCard(firstContent)
+	cardID := phones[0].createCard()
 
 	actual := sendConcurrently(16, func(index int) response {
 		return phones[index%2].putCard(cardID, 1, fmt.Sprintf(`{"edit":%d}`, index), nil)
@@ -83,7 +83,7 @@ func TestOneOfConcurrentEditsOnTwoInstancesWins(t *testing.T) {
 
 func TestDeleteLeavesTombstoneAndNoFiles(t *testing.T) {
 	fan := startServer(t).newFan()
-	cardID, _ := fan.createCardWithPhoto(firstContent)
+	cardID, _ := fan.createCardWithPhoto()
 
 	fan.deleteCard(cardID, 1).requireSuccess()
 
@@ -94,7 +94,7 @@ func TestDeleteLeavesTombstoneAndNoFiles(t *testing.T) {
 
 func TestDeletedCardDoesNotReturn(t *testing.T) {
 	fan := startServer(t).newFan()
-	cardID := fan.createCard(firstContent)
+	cardID := fan.createCard()
 	fan.deleteCard(cardID, 1).requireSuccess()
 
 	responses := []response{fan.putCard(cardID, 2, firstContent, nil), fan.putPhoto(cardID, uuid.New(), buildJPEG("")), fan.requestCard(cardID)}
@@ -106,7 +106,7 @@ func TestDeletedCardDoesNotReturn(t *testing.T) {
 
 func TestStaleDeleteKeepsNewerEdit(t *testing.T) {
 	fan := startServer(t).newFan()
-	cardID := fan.createCard(firstContent)
+	cardID := fan.createCard()
 	fan.putCard(cardID, 1, secondContent, nil).requireSuccess()
 
 	fan.deleteCard(cardID, 1).requireError(http.StatusPreconditionFailed, contract.ErrorCodeRevisionConflict)
@@ -116,7 +116,7 @@ func TestStaleDeleteKeepsNewerEdit(t *testing.T) {
 
 func TestDeleteSucceedsForTombstoneAndUnknownCard(t *testing.T) {
 	fan := startServer(t).newFan()
-	cardID := fan.createCard(firstContent)
+	cardID := fan.createCard()
 	fan.deleteCard(cardID, 1).requireSuccess()
 
 	fan.deleteCard(cardID, 1).requireSuccess()
@@ -127,7 +127,7 @@ func TestListPagesThroughEveryCardOnce(t *testing.T) {
 	fan := startServer(t).newFan()
 	var expected []uuid.UUID
 	for range 4 {
-		expected = append(expected, fan.createCard(firstContent))
+		expected = append(expected, fan.createCard())
 	}
 
 	firstPage := fan.listCards("?limit=2")
@@ -143,7 +143,7 @@ func TestListPagesThroughEveryCardOnce(t *testing.T) {
 
 func TestUserCannotReadAnotherUsersCard(t *testing.T) {
 	api := startServer(t)
-	cardID, photoID := api.newFan().createCardWithPhoto(firstContent)
+	cardID, photoID := api.newFan().createCardWithPhoto()
 
 	otherUser := api.newGuest().signIn(otherEmail)
 
@@ -155,7 +155,7 @@ func TestUserCannotReadAnotherUsersCard(t *testing.T) {
 func TestUserCannotChangeOrDeleteAnotherUsersCard(t *testing.T) {
 	api := startServer(t)
 	fan, otherUser := api.newFan(), api.newGuest().signIn(otherEmail)
-	cardID, photoID := fan.createCardWithPhoto(firstContent)
+	cardID, photoID := fan.createCardWithPhoto()
 
 	otherUser.putPhoto(cardID, photoID, buildJPEG("other")).requireSuccess()
 	otherUser.putCard(cardID, 1, secondContent, &photoID).requireSuccess()
@@ -188,7 +188,7 @@ func newFanAtCardLimit(t *testing.T) (client, uuid.UUID) {
 		INSERT INTO card_backups (user_id, card_id, revision, file_id, byte_count, updated_at)
 		SELECT $1, gen_random_uuid(), 1, gen_random_uuid(), 1, now() FROM generate_series(1, 4999)`,
 		fan.session.User.ID)
-	return fan, fan.createCard(firstContent)
+	return fan, fan.createCard()
 }
 
 func TestCardLimitRefusesNewCard(t *testing.T) {
@@ -212,7 +212,7 @@ func TestCardLimitIgnoresTombstones(t *testing.T) {
 
 func TestAccountStorageLimitRefusesUploads(t *testing.T) {
 	fan := startServer(t).newFan()
-	fan.createCard(firstContent)
+	fan.createCard()
 	fan.executeSQL(`UPDATE card_backups SET byte_count = $1`, int64(5<<30))
 
 	for _, actual := range []response{fan.putCard(uuid.New(), 0, firstContent, nil), fan.putPhoto(uuid.New(), uuid.New(), buildJPEG(""))} {

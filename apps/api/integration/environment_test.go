@@ -138,11 +138,15 @@ func (e *environment) readLog() string {
 }
 
 func (e *environment) startInstance() *instance {
+	pool, err := database.Open(e.t.Context(), e.variables["DATABASE_URL"], testPoolSize)
+	require.NoError(e.t, err)
+	return e.startInstanceWithPool(pool)
+}
+
+func (e *environment) startInstanceWithPool(pool *pgxpool.Pool) *instance {
+	e.t.Cleanup(pool.Close)
 	settings, err := config.Load[config.Server](e.variables)
 	require.NoError(e.t, err)
-	pool, err := database.Open(e.t.Context(), settings.DatabaseURL, testPoolSize)
-	require.NoError(e.t, err)
-	e.t.Cleanup(pool.Close)
 	created, err := server.New(pool, settings, e.dependencies)
 	require.NoError(e.t, err)
 

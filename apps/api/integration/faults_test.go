@@ -1,15 +1,19 @@
 package integration
 
 import (
+	"context"
 	"net"
 	"net/http"
 	"os"
 	"sync"
+	"sync/atomic"
+	"syscall"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
+	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -98,6 +102,48 @@ func TestLiveUpdatesResumeAfterConnectionLoss(t *testing.T) {
 	assert.Equal(t, contract.SocketTopicQuota, reopened.readTopic())
 }
 
+// startWithDatabaseSwitch returns a guest, and a function that cuts or restores its server's pool.
+func startWithDatabaseSwitch(t *testing.T) (guest client, setReachable func(bool)) {
+	env := newEnvironment(t)
+	var isRefusing atomic.Bool
+	poolConfig := env.pool.Config()
+	dial := poolConfig.ConnConfig.DialFunc
+	poolConfig.ConnConfig.DialFunc = func(ctx context.Context, network, address string) (net.Conn, error) {
+		if isRefusing.Load() {
+			return nil, syscall.ECONNREFUSED
+		}
+		return dial(ctx, network, address)
+	}
+	pool, err := pgxpool.NewWithConfig(t.Context(), poolConfig)
+	require.NoError(t, err)
+	guest = env.startInstanceWithPool(pool).newGuest()
+	guest.sendRequest(http.MethodGet, "/readyz", nil, nil).requireSuccess()
+	return guest, func(isReachable bool) {
+		isRefusing.Store(!isReachable)
+		pool.Reset()
+	}
+}
+
+func TestDatabaseOutageFailsOnlyReadinessProbe(t *testing.T) {
+	guest, setReachable := startWithDatabaseSwitch(t)
+
+	setReachable(false)
+
+	guest.sendRequest(http.MethodGet, "/healthz", nil, nil).requireSuccess()
+	guest.sendRequest(http.MethodGet, "/readyz", nil, nil).requireError(http.StatusServiceUnavailable, contract.ErrorCodeServiceUnavailable)
+}
+
+func TestSessionSurvivesDatabaseOutage(t *testing.T) {
+	guest, setReachable := startWithDatabaseSwitch(t)
+	fan := guest.signIn(fanEmail)
+	setReachable(false)
+	fan.translateMessage().requireError(http.StatusServiceUnavailable, contract.ErrorCodeServiceUnavailable)
+
+	setReachable(true)
+
+	assert.Equal(t, 1, decodeBody[contract.TranslateResponse](fan.translateMessage()).Quota.Used)
+}
+
 func TestHangingEngineTimesOutUncounted(t *testing.T) {
 	env := newEnvironment(t)
 	env.variables["ENGINE_TIMEOUT"] = "50ms"
@@ -138,7 +184,7 @@ func (c client) breakStorage() (repairStorage func()) {
 
 func TestBackupRecoversFromUnwritableStorage(t *testing.T) {
 	fan := startServer(t).newFan()
-	cardID := fan.createCard(firstContent)
+	cardID := fan.createCard()
 	repairStorage := fan.breakStorage()
 	fan.putCard(cardID, 1, secondContent, nil).requireError(http.StatusServiceUnavailable, contract.ErrorCodeServiceUnavailable)
 

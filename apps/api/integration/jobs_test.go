@@ -68,7 +68,7 @@ func (c client) writeOrphanedFile() string {
 
 func TestJobsRemoveOnlyUnreferencedFiles(t *testing.T) {
 	fan := startServer(t).newFan()
-	cardID, _ := fan.createCardWithPhoto(firstContent)
+	cardID, _ := fan.createCardWithPhoto()
 	expected := fan.listStoredFiles()
 	fan.putPhoto(cardID, uuid.New(), buildJPEG("never referenced")).requireSuccess()
 	fan.writeOrphanedFile()
@@ -81,7 +81,7 @@ func TestJobsRemoveOnlyUnreferencedFiles(t *testing.T) {
 
 func TestJobsKeepFileOfUploadInProgress(t *testing.T) {
 	fan := startServer(t).newFan()
-	fan.createCard(firstContent)
+	fan.createCard()
 	recentPath := fan.writeOrphanedFile()
 	fan.advanceTime(59 * time.Minute)
 

@@ -47,7 +47,7 @@ type requestGenerator struct {
 }
 
 func listValidRequests(fan client) []generatedRequest {
-	cardID, photoID := fan.createCardWithPhoto(firstContent)
+	cardID, photoID := fan.createCardWithPhoto()
 	receipt := string(encodeJSON(fan.t, fan.newReceipt(entitlement.OfferPass)))
 	message := fields{"recipient": "Jimin", "addressTerm": "nim", "occasion": "other", "toneAdjustment": "formal"}
 	return []generatedRequest{

@@ -121,20 +121,20 @@ func (c client) putCard(cardID uuid.UUID, revision int, content string, photoID 
 	return c.sendRequest(http.MethodPut, getCardPath(cardID), document, buildIfMatch(revision))
 }
 
-// createCard stores a new card at revision 1.
-func (c client) createCard(content string) uuid.UUID {
+// createCard stores firstContent as a new card at revision 1.
+func (c client) createCard() uuid.UUID {
 	c.t.Helper()
 	cardID := uuid.New()
-	c.putCard(cardID, 0, content, nil).requireSuccess()
+	c.putCard(cardID, 0, firstContent, nil).requireSuccess()
 	return cardID
 }
 
-// createCardWithPhoto stores a new card at revision 1, with the photo buildJPEG("first").
-func (c client) createCardWithPhoto(content string) (cardID, photoID uuid.UUID) {
+// createCardWithPhoto stores firstContent as a new card at revision 1, with the photo buildJPEG("first").
+func (c client) createCardWithPhoto() (cardID, photoID uuid.UUID) {
 	c.t.Helper()
 	cardID, photoID = uuid.New(), uuid.New()
 	c.putPhoto(cardID, photoID, buildJPEG("first")).requireSuccess()
-	c.putCard(cardID, 0, content, &photoID).requireSuccess()
+	c.putCard(cardID, 0, firstContent, &photoID).requireSuccess()
 	return cardID, photoID
 }
 

@@ -21,7 +21,7 @@ func TestDocumentNeedsItsPhotoFirst(t *testing.T) {
 
 func TestPhotoIsImmutable(t *testing.T) {
 	fan := startServer(t).newFan()
-	cardID, photoID := fan.createCardWithPhoto(firstContent)
+	cardID, photoID := fan.createCardWithPhoto()
 
 	fan.putPhoto(cardID, photoID, buildJPEG("second")).requireSuccess()
 
@@ -30,7 +30,7 @@ func TestPhotoIsImmutable(t *testing.T) {
 
 func TestPhotoWithoutItsDocumentLeavesPreviousBackupWhole(t *testing.T) {
 	fan := startServer(t).newFan()
-	cardID, photoID := fan.createCardWithPhoto(firstContent)
+	cardID, photoID := fan.createCardWithPhoto()
 
 	fan.putPhoto(cardID, uuid.New(), buildJPEG("second")).requireSuccess()
 
@@ -40,7 +40,7 @@ func TestPhotoWithoutItsDocumentLeavesPreviousBackupWhole(t *testing.T) {
 
 func TestReplacedPhotoIsRemoved(t *testing.T) {
 	fan := startServer(t).newFan()
-	cardID, oldPhotoID := fan.createCardWithPhoto(firstContent)
+	cardID, oldPhotoID := fan.createCardWithPhoto()
 	newPhotoID := uuid.New()
 	fan.putPhoto(cardID, newPhotoID, buildJPEG("second")).requireSuccess()
 
@@ -52,7 +52,7 @@ func TestReplacedPhotoIsRemoved(t *testing.T) {
 
 func TestOnlyOldestUnreferencedPhotoIsEvicted(t *testing.T) {
 	fan := startServer(t).newFan()
-	cardID, referencedPhotoID := fan.createCardWithPhoto(firstContent)
+	cardID, referencedPhotoID := fan.createCardWithPhoto()
 	photoIDs := make([]uuid.UUID, 21)
 
 	for index := range photoIDs {

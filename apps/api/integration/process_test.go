@@ -129,7 +129,7 @@ func TestSIGTERMLetsRequestInFlightFinish(t *testing.T) {
 
 func TestServerKilledDuringUploadLeavesPreviousBackupWhole(t *testing.T) {
 	fan := startServer(t).newFan()
-	cardID := fan.createCard(firstContent)
+	cardID := fan.createCard()
 	process := fan.startProcess()
 	// The lock stops the upload after its file is written and before its row is.
 	blocker, err := fan.pool.Begin(t.Context())

@@ -98,7 +98,7 @@ func TestPurchaseReachesSecondPhone(t *testing.T) {
 func TestEachBackupChangeReachesSecondPhone(t *testing.T) {
 	fan, opened := openSecondPhoneSocket(t)
 
-	cardID := fan.createCard(firstContent)
+	cardID := fan.createCard()
 	assert.Equal(t, contract.SocketTopicBackup, opened.readTopicAfterSignIn())
 	fan.deleteCard(cardID, 1).requireSuccess()
 	assert.Equal(t, contract.SocketTopicBackup, opened.readTopicAfterSignIn())
@@ -141,7 +141,7 @@ func TestSignOutClosesOnlyItsOwnSocket(t *testing.T) {
 	firstSocket, secondSocket := firstPhone.openSocket(), secondPhone.openSocket()
 
 	firstPhone.signOut()
-	secondPhone.createCard(firstContent)
+	secondPhone.createCard()
 
 	assert.Equal(t, 4401, firstSocket.readCloseCode())
 	assert.Equal(t, contract.SocketTopicBackup, secondSocket.readTopicAfterSignIn())

@@ -12,6 +12,7 @@ import (
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"ttobak/api/migrations"
 )
@@ -31,6 +32,7 @@ func Open(ctx context.Context, databaseURL string, poolSize int32) (*pgxpool.Poo
 	}
 	poolConfig.MaxConns = poolSize
 	poolConfig.ConnConfig.ConnectTimeout = connectTimeout
+	poolConfig.AfterConnect = registerTypes
 
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
@@ -41,6 +43,12 @@ func Open(ctx context.Context, databaseURL string, poolSize int32) (*pgxpool.Poo
 		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
 	}
 	return pool, nil
+}
+
+// registerTypes sends a uuid.UUID in binary. By default pgx formats it as text and parses that.
+func registerTypes(_ context.Context, connection *pgx.Conn) error {
+	pgxuuid.Register(connection.TypeMap())
+	return nil
 }
 
 // Migrate applies the pending migrations. An advisory lock lets several instances start together.

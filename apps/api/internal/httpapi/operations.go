@@ -79,7 +79,6 @@ func newOperation(route *routers.Route, limits operationLimits) *operation {
 	limits.maxBodyByteCount = cmp.Or(limits.maxBodyByteCount, defaultMaxBodyByteCount)
 	limits.timeout = cmp.Or(limits.timeout, defaultTimeout)
 	options := &openapi3filter.Options{
-		AuthenticationFunc:  openapi3filter.NoopAuthenticationFunc,
 		ExcludeRequestBody:  limits.hasOpaqueBody,
 		SkipSettingDefaults: true,
 		// The handler binds the validated value. Decoding again would match keys case-insensitively.
@@ -96,5 +95,7 @@ func newOperation(route *routers.Route, limits operationLimits) *operation {
 		created.acceptsToken = created.acceptsToken || hasToken
 		created.acceptsGuest = created.acceptsGuest || !hasToken
 	}
+	// authenticateRequest enforces the requirements. The validator would buffer the body to repeat that.
+	route.Operation.Security = openapi3.NewSecurityRequirements()
 	return created
 }

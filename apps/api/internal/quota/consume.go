@@ -54,7 +54,10 @@ func (s *Service) Consume(ctx context.Context, claim Claim, produceResult func()
 		err = ctx.Err()
 	}
 	if err != nil {
-		return "", Quota{}, errors.Join(err, s.releaseReservation(ctx, unit))
+		if releaseErr := s.releaseReservation(ctx, unit); releaseErr != nil {
+			return "", Quota{}, releaseErr
+		}
+		return "", Quota{}, err
 	}
 
 	quota.UsedCount, err = s.commitReservation(ctx, unit, result)
