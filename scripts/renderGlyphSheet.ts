@@ -1,10 +1,10 @@
 // Renders stroke guides beside a printed font: npm run glyph-sheet -- <characters>
 // Without characters, the sheet shows the 51 jamo.
 import { chromium } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
 
 import { ALL_JAMO, getGuideStrokes, getPenWidth, hasGuide } from '../apps/mobile/src/hangul';
+import { getChromiumPath } from '../e2e/support/environment';
 
 const CELL_SIZE = 120;
 const PAIRS_PER_ROW = 7;
@@ -34,8 +34,7 @@ function renderSheet(characters: readonly string[]): string {
 }
 
 async function saveScreenshot(html: string, outputPath: string): Promise<void> {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: getChromiumPath() });
   try {
     const viewport = { width: 2 * CELL_SIZE * PAIRS_PER_ROW, height: CELL_SIZE };
     const page = await browser.newPage({ viewport });

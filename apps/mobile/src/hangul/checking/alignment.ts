@@ -30,6 +30,7 @@ interface AxisMoments {
 const MIN_VARIANCE = 1e-6;
 
 function getAxisMoments(pairs: StrokePair[], axis: keyof Point): AxisMoments {
+  const isX = axis === 'x';
   let strokeSum = 0;
   let guideSum = 0;
   let strokeSquareSum = 0;
@@ -38,8 +39,8 @@ function getAxisMoments(pairs: StrokePair[], axis: keyof Point): AxisMoments {
   for (const { stroke, guide } of pairs) {
     const { points } = guide;
     for (let index = 0; index < points.length; index++) {
-      const strokeValue = axis === 'x' ? stroke[index].x : stroke[index].y;
-      const guideValue = axis === 'x' ? points[index].x : points[index].y;
+      const strokeValue = isX ? stroke[index].x : stroke[index].y;
+      const guideValue = isX ? points[index].x : points[index].y;
       strokeSum += strokeValue;
       guideSum += guideValue;
       strokeSquareSum += strokeValue * strokeValue;

@@ -181,10 +181,10 @@ describe('checkBlankProgress', () => {
     expect(checkBlankProgress('한', strokes)).toEqual({ status: 'pending', nextGuideIndex: 2 });
   });
 
-  it('fails a reversed stroke at its pen-up', () => {
-    const strokes = reverseStroke(traceGuide('한'), 0).slice(0, 1);
+  it.each(['한', '쪽'])('fails the reversed first stroke of %s at its pen-up', (syllable) => {
+    const strokes = reverseStroke(traceGuide(syllable), 0).slice(0, 1);
 
-    expect(checkBlankProgress('한', strokes)).toEqual({
+    expect(checkBlankProgress(syllable, strokes)).toEqual({
       status: 'failed',
       cause: 'direction',
       failedStrokeIndex: 0,

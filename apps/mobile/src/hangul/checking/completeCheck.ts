@@ -20,29 +20,30 @@ interface Mismatch {
 const CHARACTER_LIMITS: AlignmentLimits = { maxScale: 5, maxAspectChange: 2, maxShift: Infinity };
 /** How far one jamo of an aligned syllable may differ from its slot at no cost. */
 const JAMO_LIMITS: AlignmentLimits = { maxScale: 1.25, maxAspectChange: 1.3, maxShift: 0.06 };
-/** Every pair of strokes is compared for order, so each stroke is reduced to four points. */
-const ORDER_POINT_INDEXES = [0, 10, 21, 31];
+/** Every pair of strokes is compared for order, so only at their start, middle and end. */
+const ORDER_POINT_STEP = 15;
 
 /**
  * Returns whether two strokes are nearer to each other's guides than to their own, by squared
  * distance. The difference between the two assignments reduces to the dot product below, which a
  * common offset does not change: a jamo written a little low keeps its order.
  */
-function areSwapped(first: StrokePair, second: StrokePair): boolean {
+function areSwapped(first: StrokePair, second: StrokePair, { scaleX, scaleY }: Transform): boolean {
   let dotProduct = 0;
-  for (const index of ORDER_POINT_INDEXES) {
-    dotProduct +=
-      (second.stroke[index].x - first.stroke[index].x) *
-        (second.guide.points[index].x - first.guide.points[index].x) +
-      (second.stroke[index].y - first.stroke[index].y) *
-        (second.guide.points[index].y - first.guide.points[index].y);
+  for (let index = 0; index < first.stroke.length; index += ORDER_POINT_STEP) {
+    const from = first.stroke[index];
+    const to = second.stroke[index];
+    const guideFrom = first.guide.points[index];
+    const guideTo = second.guide.points[index];
+    dotProduct += scaleX * (to.x - from.x) * (guideTo.x - guideFrom.x);
+    dotProduct += scaleY * (to.y - from.y) * (guideTo.y - guideFrom.y);
   }
   return dotProduct < 0;
 }
 
-function findSwappedIndex(pairs: StrokePair[]): number {
+function findSwappedIndex(pairs: StrokePair[], transform: Transform): number {
   return pairs.findIndex((pair, index) =>
-    pairs.slice(index + 1).some((later) => areSwapped(pair, later)),
+    pairs.slice(index + 1).some((later) => areSwapped(pair, later, transform)),
   );
 }
 
@@ -69,7 +70,8 @@ function findFormMismatch(
     );
   }
   const mismatch = checkTemplate(templates[0]);
-  return mismatch && templates.slice(1).every(checkTemplate) ? mismatch : null;
+  if (mismatch === null) return null;
+  return templates.slice(1).some((template) => checkTemplate(template) === null) ? null : mismatch;
 }
 
 /** Aligns a complete attempt to the guide, then checks its order, its strokes and its jamo. */
@@ -82,7 +84,7 @@ export function checkCompleteAttempt(
   const pairs = pairStrokes(ink, expected);
   const transform = fitTransform(pairs, CHARACTER_LIMITS);
 
-  const swappedIndex = findSwappedIndex(transformPairs(pairs, transform));
+  const swappedIndex = findSwappedIndex(pairs, transform);
   if (swappedIndex !== -1) return createFailure('order', ink[swappedIndex], expected[swappedIndex]);
 
   for (const [jamoIndex, jamo] of writtenJamo.entries()) {
@@ -91,12 +93,10 @@ export function checkCompleteAttempt(
       wrongIndex === null
         ? findFormMismatch(jamo, writtenJamo.length > 1 ? transform : null)
         : { cause: 'shape', index: wrongIndex };
-    if (mismatch)
-      return createFailure(
-        mismatch.cause,
-        jamo.ink[mismatch.index],
-        jamo.templates[0][mismatch.index],
-      );
+    if (mismatch) {
+      const { cause, index } = mismatch;
+      return createFailure(cause, jamo.ink[index], jamo.templates[0][index]);
+    }
   }
   return { status: 'passed' };
 }

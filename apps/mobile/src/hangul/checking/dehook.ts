@@ -1,13 +1,19 @@
 // A hook is a short movement at pen-down or pen-up that is not part of the stroke's shape.
 import { getDistance, getStrokeLength, type Point, type Stroke } from '../geometry';
 
-const MAX_HOOK_LENGTH = 0.28;
-const MAX_HOOK_FRACTION = 0.42;
+interface HookLimits {
+  maxLength: number;
+  /** The largest share of the length of the stroke. */
+  maxFraction: number;
+}
+
+const ENTRY_HOOK_LIMITS: HookLimits = { maxLength: 0.28, maxFraction: 0.42 };
+const EXIT_HOOK_LIMITS: HookLimits = { maxLength: 0.12, maxFraction: 1 / 3 };
 /** A segment is part of an entry hook if it moves right by this much per unit of descent. */
 const MIN_ENTRY_SLANT = 0.7;
 
-function isShortEnough(hook: Stroke, stroke: Stroke): boolean {
-  const maxLength = Math.min(MAX_HOOK_LENGTH, MAX_HOOK_FRACTION * getStrokeLength(stroke));
+function isShortEnough(hook: Stroke, stroke: Stroke, limits: HookLimits): boolean {
+  const maxLength = Math.min(limits.maxLength, limits.maxFraction * getStrokeLength(stroke));
   return getStrokeLength(hook) <= maxLength;
 }
 
@@ -22,7 +28,7 @@ function movesRight(from: Point, to: Point): boolean {
 export function removeEntryHook(stroke: Stroke): Stroke {
   let index = 0;
   while (index < stroke.length - 1 && movesRight(stroke[index], stroke[index + 1])) index++;
-  const hasHook = index > 0 && isShortEnough(stroke.slice(0, index + 1), stroke);
+  const hasHook = index > 0 && isShortEnough(stroke.slice(0, index + 1), stroke, ENTRY_HOOK_LIMITS);
   return hasHook ? stroke.slice(index) : stroke;
 }
 
@@ -34,6 +40,8 @@ export function removeExitHook(stroke: Stroke): Stroke {
   const distances = stroke.map((point) => getDistance(stroke[0], point));
   const index = distances.indexOf(Math.max(...distances));
   const hasHook =
-    index > 0 && index < stroke.length - 1 && isShortEnough(stroke.slice(index), stroke);
+    index > 0 &&
+    index < stroke.length - 1 &&
+    isShortEnough(stroke.slice(index), stroke, EXIT_HOOK_LIMITS);
   return hasHook ? stroke.slice(0, index + 1) : stroke;
 }

@@ -70,8 +70,9 @@ function fitJamo({ ink, templates }: WrittenJamo): JamoFit {
   for (const template of templates) {
     const errors = getStrokeErrors(ink, template);
     const error = Math.hypot(...errors);
-    if (error < bestFit.error)
+    if (error < bestFit.error) {
       bestFit = { error, worstStrokeIndex: errors.indexOf(Math.max(...errors)) };
+    }
   }
   return bestFit;
 }

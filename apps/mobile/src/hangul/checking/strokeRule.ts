@@ -52,11 +52,13 @@ export function createGuide(vertices: Stroke): Guide {
 /** Returns the mean cosine between the vectors point[i + 8] - point[i] of stroke and guide. */
 export function getDirectionCosine({ stroke, guide: { points } }: StrokePair): number {
   let cosineSum = 0;
-  for (let from = 0, to = DIRECTION_WINDOW; to < points.length; from++, to++) {
-    const strokeX = stroke[to].x - stroke[from].x;
-    const strokeY = stroke[to].y - stroke[from].y;
-    const guideX = points[to].x - points[from].x;
-    const guideY = points[to].y - points[from].y;
+  for (let start = 0, end = DIRECTION_WINDOW; end < points.length; start++, end++) {
+    const from = stroke[start];
+    const to = stroke[end];
+    const strokeX = to.x - from.x;
+    const strokeY = to.y - from.y;
+    const guideX = points[end].x - points[start].x;
+    const guideY = points[end].y - points[start].y;
     const norm = sqrt(
       (strokeX * strokeX + strokeY * strokeY) * (guideX * guideX + guideY * guideY),
     );
