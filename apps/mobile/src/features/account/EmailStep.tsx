@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MascotIntroduction } from './MascotIntroduction';
+import { useSessionStore } from './sessionStore';
 import { parseEmailAddress } from './signInInput';
 import { SignInLayout } from './SignInLayout';
 import { type CodeDelivery, useAccountActions } from './useAccountActions';
@@ -29,6 +30,7 @@ interface Props {
 export function EmailStep({ initialEmail, onCodeSent }: Props): ReactNode {
   const { t } = useTranslation(['account', 'settings']);
   const { navigate } = useNavigation();
+  const hasExpired = useSessionStore((state) => state.hasExpired);
   const { sendCode } = useAccountActions();
   const { isPending, failure, runRequest, clearFailure } = useAccountRequest();
   const [emailText, setEmailText] = useState(initialEmail);
@@ -49,7 +51,7 @@ export function EmailStep({ initialEmail, onCodeSent }: Props): ReactNode {
           pose="standing"
           stickerIds={['cloud', 'heart']}
           title={t('email.title')}
-          message={t('email.message')}
+          message={t(hasExpired ? 'expired.message' : 'email.message')}
         />
       }
       submitButton={

@@ -37,6 +37,8 @@ export function SignInLayout({ introduction, submitButton, children }: Props): R
         style={styles.form}
         onLayout={(event) => {
           formOffsetRef.current = event.nativeEvent.layout.y;
+          // The keyboard of the previous step can still be open, and then no event follows.
+          if (Keyboard.isVisible()) scrollRef.current?.scrollTo({ y: formOffsetRef.current });
         }}
       >
         {children}
