@@ -16,7 +16,7 @@ import { PaperButton } from '../features/worksheet/PaperButton';
 import { sizes, spacing } from '../theme';
 
 /** The card's largest size, as shares of the content width and the window height. */
-const CARD_WIDTH_SHARE = 0.66;
+const CARD_WIDTH_SHARE = 0.62;
 const CARD_HEIGHT_SHARE = 0.42;
 
 export function CardSavedScreen({ route }: StaticScreenProps<{ cardId: string }>): ReactNode {

@@ -29,11 +29,13 @@ const TABS = [
 
 type Tab = (typeof TABS)[number];
 
+const INITIAL_TAB = TABS[2];
+
 /** The tab bar and its panel. Every panel has the same height, so the card never changes size. */
 export function ToolTabs(props: PanelProps): ReactNode {
   const { t } = useTranslation('cardMaker');
   const { optionsHeight } = usePanelMetrics();
-  const [currentTab, setCurrentTab] = useState<Tab>(TABS[0]);
+  const [currentTab, setCurrentTab] = useState<Tab>(INITIAL_TAB);
 
   function openTab(tab: Tab): void {
     setCurrentTab(tab);

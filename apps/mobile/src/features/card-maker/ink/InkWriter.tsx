@@ -50,9 +50,10 @@ export function InkWriter({ onFinish, ...options }: Props): ReactNode {
     ),
   );
 
-  function finishWriting(): void {
+  function leaveCell(): void {
     writing.finishCell();
-    onFinish();
+    if (nextPosition === null) onFinish();
+    else openCell(nextPosition);
   }
 
   return (
@@ -110,9 +111,9 @@ export function InkWriter({ onFinish, ...options }: Props): ReactNode {
           onPress={() => openCell(position - 1)}
         />
         {nextPosition === null ? (
-          <Button icon={Check} label={t('finish')} onPress={finishWriting} />
+          <Button icon={Check} label={t('finish')} onPress={leaveCell} />
         ) : (
-          <Button label={t('next')} onPress={() => openCell(nextPosition)} />
+          <Button label={t('next')} onPress={leaveCell} />
         )}
       </ButtonRow>
       {isFillSheetOpen && <FillSheet writing={writing} onClose={() => setIsFillSheetOpen(false)} />}

@@ -15,13 +15,17 @@ export interface InkGlyph {
 }
 
 /** These lengths are in units of the text size. */
-export const INK_PEN_WIDTH = 0.052;
+export const INK_PEN_WIDTH = 0.056;
 const SYLLABLE_SIZE = 0.62;
 const CELL_SIZE = 0.85;
 const SIDE_BEARING = 0.06;
 
 /** Limits the enlargement of a cell that holds only a short stroke. */
 const MAX_SYLLABLE_SCALE = 2;
+
+/** A tap becomes a tiny square, in path units, so that a full stop is bolder than the pen's tip. */
+const DOT_SIDE = 20;
+const DOT_PATH = `h${DOT_SIDE}v${DOT_SIDE}h${-DOT_SIDE}v${-DOT_SIDE}`;
 
 /** Keyed by the first stroke: a cell that changes gets new stroke objects. */
 const glyphCache = new WeakMap<CellStroke, InkGlyph>();
@@ -52,16 +56,16 @@ function createInkGlyph(character: string, strokes: readonly CellStroke[]): InkG
   let penX = 0;
   let penY = 0;
   for (const { points } of strokes) {
+    let strokeLength = 0;
     points.forEach((point, pointIndex) => {
       const x = Math.round(((point[0] - left) * scale + SIDE_BEARING) * INK_BOX_SIZE);
       const y = Math.round((point[1] - middleY) * scale * INK_BOX_SIZE);
       commands.push(`${pointIndex === 0 ? 'm' : 'l'}${x - penX} ${y - penY}`);
+      if (pointIndex > 0) strokeLength += Math.hypot(x - penX, y - penY);
       penX = x;
       penY = y;
     });
-    // A tap has no length, and needs a segment to be drawn as a dot.
-    commands.push('h1');
-    penX += 1;
+    if (strokeLength < DOT_SIDE) commands.push(DOT_PATH);
   }
   return { width: (right - left) * scale + 2 * SIDE_BEARING, path: commands.join('') };
 }

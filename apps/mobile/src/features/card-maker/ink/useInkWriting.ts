@@ -28,7 +28,6 @@ export interface InkWriting {
   editStrokes(change: (strokes: readonly InkStroke[]) => readonly InkStroke[]): void;
   /** Copies the current cell to its unwritten repeats, if isCopyingRepeats. */
   finishCell(): void;
-  /** Finishes the current cell and opens another. */
   openCell(position: number): void;
   fillFromPractice(): void;
 }
@@ -63,8 +62,6 @@ export function useInkWriting({
     return findNextUnwritten(characters, position, (index) => cells.has(index) || fills.has(index));
   }
 
-  const finishCell = (): void => changeCells(repeatFills, cellGroupKey);
-
   return {
     position,
     strokes: cells.get(character.index) ?? [],
@@ -72,17 +69,14 @@ export function useInkWriting({
     practiceFillCount: practiceFills.size,
     isCopyingRepeats,
     setIsCopyingRepeats,
-    finishCell,
+    finishCell: () => changeCells(repeatFills, cellGroupKey),
     editStrokes(change) {
       editor.editInk((ink) => {
         const strokes = change(getInkCells(ink, letter).get(character.index) ?? []);
         return setInkCells(ink, letter, new Map([[character.index, strokes]]));
       }, cellGroupKey);
     },
-    openCell(nextPosition) {
-      finishCell();
-      setPosition(nextPosition);
-    },
+    openCell: setPosition,
     fillFromPractice() {
       changeCells(practiceFills);
       if (practiceFills.has(character.index))

@@ -9,7 +9,7 @@ import type { FontId } from '../design/cardDesign';
 import { INK_PEN_WIDTH } from '../ink/inkGlyph';
 import { useCardFonts } from '../text/fonts';
 import { LINE_HEIGHT } from '../text/lineBreaking';
-import { getLineText, type TextLayout, type TextLine } from '../text/textLayout';
+import { getLineInkPath, getLineText, type TextLayout, type TextLine } from '../text/textLayout';
 import { getTypedRuns } from '../text/typedRuns';
 
 interface Props {
@@ -20,14 +20,6 @@ interface Props {
   color: string;
   isInkMode: boolean;
   isUnwrittenFaint: boolean;
-}
-
-function getLineInkPath({ words }: TextLine, lineIndex: number): string {
-  const y = (lineIndex + 0.5) * LINE_HEIGHT * INK_BOX_SIZE;
-  return words
-    .flat()
-    .map(({ x, inkPath }) => (inkPath ? `M${Math.round(x * INK_BOX_SIZE)} ${y}${inkPath}` : ''))
-    .join('');
 }
 
 /** Draws the lines of a letter. In ink mode, a character without ink is set in the font. */

@@ -23,8 +23,8 @@ interface Props {
 const LEFT_TO_RIGHT_MARK = '\u200E';
 
 /**
- * One line of card text. Its view is much larger than the text, so that the platform never wraps or
- * truncates it, and clips no glyph that overhangs its advance.
+ * One line of card text. Its view is much larger than the text, so that the platform never wraps it
+ * and clips no glyph that overhangs its advance.
  */
 export function TypedText({
   text,
@@ -42,7 +42,6 @@ export function TypedText({
   return (
     <Text
       allowFontScaling={false}
-      numberOfLines={1}
       style={[
         styles.text,
         isFaint && styles.faint,

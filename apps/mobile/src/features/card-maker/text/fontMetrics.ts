@@ -13,6 +13,8 @@ const LAST_SYLLABLE = 0xd7a3;
 const FALLBACK_ADVANCES: [RegExp, number][] = [
   [/[\p{Mn}\p{Cf}\p{Emoji_Modifier}]/u, 0],
   [/\p{Extended_Pictographic}/u, 1.4],
+  // The narrow Arabic letters: alef, dal to zain, lam and waw.
+  [/[\u0627\u062F-\u0632\u0644\u0648]/, 0.42],
   [/[\u00C0-\u1FFF]/, 0.8],
 ];
 

@@ -1,6 +1,14 @@
 import type { CardLetter, LetterCharacter } from './cardLetter';
 import { measureText } from './fontMetrics';
-import { breakLines, findTextSize, type Line, type Word, type WordGroup } from './lineBreaking';
+import {
+  breakLines,
+  findTextSize,
+  type Line,
+  LINE_HEIGHT,
+  type Word,
+  type WordGroup,
+} from './lineBreaking';
+import { INK_BOX_SIZE } from '../../../components/ink/inkStroke';
 import type { Size } from '../../../components/useLayoutSize';
 import type { CardDesign, FontId, TextAlignment } from '../design/cardDesign';
 import { getTextFrame } from '../design/layers';
@@ -137,4 +145,13 @@ export function layOutTextBox(
 
 export function getLineText({ words }: TextLine): string {
   return words.map((word) => word.map(({ character }) => character.text).join('')).join(' ');
+}
+
+/** Returns the ink of a line as one SVG path, with INK_BOX_SIZE units per text size. */
+export function getLineInkPath({ words }: TextLine, lineIndex: number): string {
+  const y = (lineIndex + 0.5) * LINE_HEIGHT * INK_BOX_SIZE;
+  return words
+    .flat()
+    .map(({ x, inkPath }) => (inkPath ? `M${Math.round(x * INK_BOX_SIZE)} ${y}${inkPath}` : ''))
+    .join('');
 }

@@ -24,7 +24,7 @@ const MIN_DRAG_DISTANCE = 4;
 /** Tap selects. Pan, pinch and rotation act on one layer at the same time. */
 export function createStageGesture(
   stage: Stage,
-  { liveLayers, joinDrag, updateDrag, leaveDrag }: LayerDrag,
+  { liveLayers, joinDrag, updateDrag, finishDrag, leaveDrag }: LayerDrag,
   { selectedId, selectLayer }: LayerEditing,
   touchStart: SharedValue<Point>,
 ): ComposedGesture {
@@ -46,7 +46,11 @@ export function createStageGesture(
     .withTestId('card-pan')
     .minDistance(MIN_DRAG_DISTANCE)
     .averageTouches(true)
-    .onBegin(({ x, y }) => touchStart.set({ x, y }))
+    .onBegin(({ x, y }) => {
+      // A handle that unmounts during its gesture never leaves its drag.
+      finishDrag();
+      touchStart.set({ x, y });
+    })
     .onStart(({ x, y, numberOfPointers }) =>
       joinDragAt(numberOfPointers > 1 ? { x, y } : touchStart.get(), numberOfPointers),
     )

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -22,7 +22,9 @@ export interface LayerDrag {
   /** layer is ignored if a drag is already active. */
   joinDrag(layer: Layer | undefined): void;
   updateDrag(getFrame: (drag: Drag) => Frame): void;
-  /** The last gesture to leave commits the frame. */
+  /** Commits the frame of the active drag, if there is one. */
+  finishDrag(): void;
+  /** The last gesture to leave finishes the drag. */
   leaveDrag(): void;
 }
 
@@ -38,7 +40,7 @@ export function useLayerDrag(
   const gestureCount = useSharedValue(0);
   const playSnapFeedback = (): void => haptics.playFeedback('selection');
 
-  useEffect(() => liveLayers.set(layers), [liveLayers, layers]);
+  useLayoutEffect(() => liveLayers.set(layers), [liveLayers, layers]);
 
   function joinDrag(layer: Layer | undefined): void {
     'worklet';
@@ -65,14 +67,19 @@ export function useLayerDrag(
     );
   }
 
+  function finishDrag(): void {
+    'worklet';
+    const drag = activeDrag.get();
+    gestureCount.set(0);
+    activeDrag.set(null);
+    if (drag) scheduleOnRN(commitFrame, drag.startLayer.id, drag.frame);
+  }
+
   function leaveDrag(): void {
     'worklet';
     gestureCount.set(gestureCount.get() - 1);
-    const drag = activeDrag.get();
-    if (gestureCount.get() > 0 || !drag) return;
-    activeDrag.set(null);
-    scheduleOnRN(commitFrame, drag.startLayer.id, drag.frame);
+    if (gestureCount.get() <= 0) finishDrag();
   }
 
-  return { liveLayers, activeDrag, joinDrag, updateDrag, leaveDrag };
+  return { liveLayers, activeDrag, joinDrag, updateDrag, finishDrag, leaveDrag };
 }
