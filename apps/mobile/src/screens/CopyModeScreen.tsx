@@ -10,6 +10,7 @@ import { ScreenHeader } from '../components/ScreenHeader';
 import { useTrackEvent } from '../features/analytics/analyticsStore';
 import { CopyControls } from '../features/worksheet/copy/CopyControls';
 import { CopyFinished } from '../features/worksheet/copy/CopyFinished';
+import { CopyHint } from '../features/worksheet/copy/CopyHint';
 import { CopyPositionBar } from '../features/worksheet/copy/CopyPositionBar';
 import { CurrentWord } from '../features/worksheet/copy/CurrentWord';
 import { useCopyProgress } from '../features/worksheet/copy/useCopyProgress';
@@ -60,7 +61,8 @@ export function CopyModeScreen({ route }: StaticScreenProps<{ cardId: string }>)
     >
       <CopyPositionBar stepIndex={stepIndex} stepCount={steps.length} />
       <WordStrip {...progress} />
-      <CurrentWord step={steps[stepIndex]} isFirst={stepIndex === 0} />
+      <CurrentWord step={steps[stepIndex]} />
+      <CopyHint hintId={stepIndex === 0 ? 'start' : steps[stepIndex].separator} />
     </Screen>
   );
 }
