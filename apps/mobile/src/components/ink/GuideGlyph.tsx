@@ -3,8 +3,7 @@ import { Path } from 'react-native-svg';
 
 import { InkLayer } from './InkLayer';
 import { getPolylinePath, INK_BOX_SIZE } from './inkStroke';
-import { StrokeNumber } from './StrokeNumber';
-import { getStrokeNumberCenters } from './strokeNumberLayout';
+import { StrokeOrder } from './StrokeOrder';
 import { getGuideStrokes, getPenWidth } from '../../hangul';
 import { type ColorName, colors } from '../../theme';
 
@@ -19,8 +18,6 @@ interface Props {
   penWidth?: number;
   isNumbered?: boolean;
 }
-
-const NUMBER_RADIUS = 0.042;
 
 /** The model strokes of character. */
 export function GuideGlyph({
@@ -44,15 +41,7 @@ export function GuideGlyph({
         strokeLinecap="round"
         strokeLinejoin="round"
       />
-      {isNumbered &&
-        getStrokeNumberCenters(strokes, NUMBER_RADIUS).map((center, index) => (
-          <StrokeNumber
-            key={index}
-            order={strokes[index].order}
-            center={center}
-            radius={NUMBER_RADIUS}
-          />
-        ))}
+      {isNumbered && <StrokeOrder strokes={strokes} />}
     </InkLayer>
   );
 }

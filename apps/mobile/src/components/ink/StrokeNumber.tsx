@@ -7,26 +7,30 @@ import { colors } from '../../theme';
 
 interface Props {
   order: number;
-  /** In the unit box, like radius. */
+  /** In the unit box. */
   center: Point;
-  radius: number;
 }
 
+/** As a fraction of the box size. */
+export const STROKE_NUMBER_RADIUS = 0.044;
+
+const RADIUS = STROKE_NUMBER_RADIUS * INK_BOX_SIZE;
+const FONT_SIZE = RADIUS * 1.25;
+
 /** The numbered start dot of a stroke, for an SVG whose coordinates are INK_BOX_SIZE units. */
-export function StrokeNumber({ order, center, radius }: Props): ReactNode {
+export function StrokeNumber({ order, center }: Props): ReactNode {
   const x = center.x * INK_BOX_SIZE;
   const y = center.y * INK_BOX_SIZE;
-  const fontSize = radius * INK_BOX_SIZE * 1.25;
 
   return (
     <>
-      <Circle cx={x} cy={y} r={radius * INK_BOX_SIZE} fill={colors.primary} />
+      <Circle cx={x} cy={y} r={RADIUS} fill={colors.primary} />
       <Text
         x={x}
-        y={y + fontSize * 0.36}
+        y={y + FONT_SIZE * 0.36}
         fill={colors.onPrimary}
         fontFamily="sans-serif"
-        fontSize={fontSize}
+        fontSize={FONT_SIZE}
         fontWeight="700"
         textAnchor="middle"
       >

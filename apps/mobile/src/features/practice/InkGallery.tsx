@@ -12,7 +12,8 @@ import { colors, ltrStyle, sizes, spacing } from '../../theme';
 
 /** Bounds the outlines that are computed in one render. */
 const MAX_GLYPH_COUNT = 30;
-const GLYPH_SIZE = 44;
+const MAX_LARGE_GLYPH_COUNT = 12;
+const GLYPH_SIZES = { large: 58, small: 44 };
 const PEN_WIDTH = 0.065;
 
 /** The completed syllables in the fan's own handwriting. */
@@ -21,6 +22,7 @@ export function InkGallery({ session }: { session: PracticeSession }): ReactNode
   const { plan, progressBySyllable } = session;
   const syllables = plan.filter(({ completed }) => completed).map(({ syllable }) => syllable);
   if (syllables.length === 0) return null;
+  const glyphSize = GLYPH_SIZES[syllables.length <= MAX_LARGE_GLYPH_COUNT ? 'large' : 'small'];
 
   return (
     <Panel style={styles.panel}>
@@ -42,9 +44,9 @@ export function InkGallery({ session }: { session: PracticeSession }): ReactNode
           return (
             <View key={syllable} style={styles.cell}>
               {ink ? (
-                <InkGlyph strokes={ink} size={GLYPH_SIZE} penWidth={PEN_WIDTH} />
+                <InkGlyph strokes={ink} size={glyphSize} penWidth={PEN_WIDTH} />
               ) : (
-                <GuideGlyph character={syllable} size={GLYPH_SIZE} color="textMuted" />
+                <GuideGlyph character={syllable} size={glyphSize} color="textMuted" />
               )}
             </View>
           );
@@ -55,7 +57,8 @@ export function InkGallery({ session }: { session: PracticeSession }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: spacing.md },
+  // The negative margin cancels the padding of the StateView around it.
+  panel: { padding: spacing.md, marginTop: spacing.sm, marginHorizontal: -spacing.lg },
   glyphs: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs + 2 },
   cell: { borderWidth: 1, borderColor: colors.divider, borderRadius: sizes.radiusSmall },
 });

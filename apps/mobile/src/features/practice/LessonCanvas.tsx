@@ -11,7 +11,6 @@ import { GuideGlyph } from '../../components/ink/GuideGlyph';
 import { StrokeAnimation } from '../../components/ink/StrokeAnimation';
 import type { StrokeGestureOptions } from '../../components/ink/useStrokeGesture';
 import { getGuideStrokes } from '../../hangul';
-import { spacing } from '../../theme';
 
 interface Props extends Omit<StrokeGestureOptions, 'disabled'> {
   lesson: Lesson;
@@ -44,33 +43,36 @@ export function LessonCanvas({ lesson, onReplayFinish, ...gestureOptions }: Prop
       {guideStroke && (isGuided || isHintShown) && (
         <StrokeCue stroke={guideStroke} arrowLength={isGuided ? undefined : HINT_ARROW_LENGTH} />
       )}
+    </>
+  );
+
+  return (
+    <View>
+      <AttemptCanvas
+        {...gestureOptions}
+        character={character}
+        attempt={attempt}
+        disabled={!acceptsStrokes(lesson)}
+        overlay={overlay}
+      >
+        {(isGuided || isReplaying) && <GuideGlyph character={character} />}
+        {isGuided && (
+          <GuideGlyph character={character} strokeIndex={guideIndex} color="guideActive" />
+        )}
+        {stage === 'watch' && !isReplaying && (
+          <GuideGlyph character={character} color="text" isNumbered />
+        )}
+      </AttemptCanvas>
       {stage === 'blank' && isLessonCompleted(lesson) && (
         <View style={styles.badge}>
           <Badge tone="success" isSolid icon={Check} label={t('practised')} />
         </View>
       )}
-    </>
-  );
-
-  return (
-    <AttemptCanvas
-      {...gestureOptions}
-      character={character}
-      attempt={attempt}
-      disabled={!acceptsStrokes(lesson)}
-      overlay={overlay}
-    >
-      {(isGuided || isReplaying) && <GuideGlyph character={character} />}
-      {isGuided && (
-        <GuideGlyph character={character} strokeIndex={guideIndex} color="guideActive" />
-      )}
-      {stage === 'watch' && !isReplaying && (
-        <GuideGlyph character={character} color="text" isNumbered />
-      )}
-    </AttemptCanvas>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { position: 'absolute', bottom: spacing.sm, right: spacing.sm },
+  // The badge sits on the outline, clear of the ink.
+  badge: { position: 'absolute', bottom: -10, alignSelf: 'center', pointerEvents: 'none' },
 });

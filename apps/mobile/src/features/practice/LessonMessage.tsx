@@ -1,17 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FailureMessage } from './FailureMessage';
 import type { Lesson } from './lesson';
 import { getLessonPrompt } from './lessonGuidance';
+import { useFailureText } from './useFailureText';
 import { MascotMessage } from '../../components/MascotMessage';
 import { getGuideStrokes } from '../../hangul';
 
 export function LessonMessage({ lesson }: { lesson: Lesson }): ReactNode {
   const { t } = useTranslation('practice');
   const { result } = lesson.attempt;
-  // The key has a repeated failure announced again.
-  if (result.status === 'failed') return <FailureMessage key={lesson.missCount} failure={result} />;
+  const failureText = useFailureText(result);
+
+  if (failureText !== null) {
+    // A new key announces the message again when the same failure repeats.
+    return (
+      <MascotMessage key={lesson.missCount} tone="error" pose="puzzled" message={failureText} />
+    );
+  }
 
   const hasPassed = result.status === 'passed';
   const prompt = getLessonPrompt(lesson);

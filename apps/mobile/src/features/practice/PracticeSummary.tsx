@@ -44,10 +44,11 @@ export function PracticeSummary({
       header={<PracticeHeader cardId={cardId} canSkip={false} />}
       footer={<Button label={t('summary.decorate')} onPress={() => openStep('decorate')} />}
     >
-      <StateView pose={POSES[outcome]} title={title} message={t(`summary.${outcome}.message`)} />
+      <StateView pose={POSES[outcome]} title={title} message={t(`summary.${outcome}.message`)}>
+        <InkGallery session={session} />
+      </StateView>
       {outcome !== 'empty' && (
         <>
-          <InkGallery session={session} />
           {paperButton}
           <TextButton label={t('summary.keepPractising')} onPress={onKeepPractising} />
         </>

@@ -14,7 +14,6 @@ interface Props {
   arrowLength?: number;
 }
 
-const DOT_RADIUS = 0.042;
 const ARROW_START_LENGTH = 0.068;
 
 /** The numbered start dot and the direction arrow of the stroke to write. */
@@ -33,7 +32,7 @@ export function StrokeCue({ stroke, arrowLength = stroke.length }: Props): React
         <Path d={getPolylinePath(shaft)} strokeDasharray="16 22" />
         <Path d={getPolylinePath(head)} />
       </G>
-      <StrokeNumber order={stroke.order} center={stroke.start} radius={DOT_RADIUS} />
+      <StrokeNumber order={stroke.order} center={stroke.start} />
     </InkLayer>
   );
 }

@@ -52,7 +52,7 @@ export function SyllableLesson({
     <Screen
       header={<PracticeHeader cardId={cardId} />}
       isScrollable={false}
-      contentStyle={styles.content}
+      contentStyle={{ gap: hasStrip ? spacing.sm : spacing.xs }}
     >
       {hasStrip && (
         <SyllableStrip plan={session.plan} currentSyllable={syllable} onSelect={onSelect} />
@@ -90,7 +90,6 @@ export function SyllableLesson({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   details: { flex: 1, justifyContent: 'space-between' },
 });

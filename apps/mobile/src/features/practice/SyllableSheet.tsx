@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MessagePreview } from './MessagePreview';
-import { SYLLABLE_TILE_GAP, SyllableTile } from './SyllableTile';
+import { SyllableTile } from './SyllableTile';
 import type { PracticeSession } from './usePracticeSession';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
-import { ltrStyle } from '../../theme';
+import { ltrStyle, spacing } from '../../theme';
 
 interface Props {
   session: PracticeSession;
@@ -34,12 +34,13 @@ export function SyllableSheet({
     >
       <View style={[styles.tiles, ltrStyle]}>
         {session.plan.map((entry) => (
-          <SyllableTile
-            key={entry.syllable}
-            entry={entry}
-            isCurrent={entry.syllable === currentSyllable}
-            onSelect={onSelect}
-          />
+          <View key={entry.syllable} style={styles.cell}>
+            <SyllableTile
+              entry={entry}
+              isCurrent={entry.syllable === currentSyllable}
+              onSelect={onSelect}
+            />
+          </View>
         ))}
       </View>
       <MessagePreview session={session} />
@@ -51,7 +52,8 @@ const styles = StyleSheet.create({
   tiles: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: SYLLABLE_TILE_GAP,
+    rowGap: spacing.sm,
+    marginHorizontal: -spacing.xs,
   },
+  cell: { width: '20%', paddingHorizontal: spacing.xs },
 });

@@ -3,15 +3,18 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { PlanEntry } from './practicePlan';
-import { SYLLABLE_TILE_GAP, SYLLABLE_TILE_SIZE, SyllableTile } from './SyllableTile';
+import { SyllableTile } from './SyllableTile';
 import { useLayoutSize } from '../../components/useLayoutSize';
-import { ltrStyle, spacing } from '../../theme';
+import { ltrStyle, sizes, spacing } from '../../theme';
 
 interface Props {
   plan: PlanEntry[];
   currentSyllable: string;
   onSelect(syllable: string): void;
 }
+
+const TILE_WIDTH = sizes.touchTarget;
+const TILE_GAP = 6;
 
 /** The syllables to practise, in one row that keeps the current one centred. */
 export function SyllableStrip({ plan, currentSyllable, onSelect }: Props): ReactNode {
@@ -22,8 +25,8 @@ export function SyllableStrip({ plan, currentSyllable, onSelect }: Props): React
 
   useEffect(() => {
     if (width === 0) return;
-    const tileOffset = spacing.lg + currentIndex * (SYLLABLE_TILE_SIZE + SYLLABLE_TILE_GAP);
-    const x = Math.max(0, tileOffset - (width - SYLLABLE_TILE_SIZE) / 2);
+    const tileOffset = spacing.lg + currentIndex * (TILE_WIDTH + TILE_GAP);
+    const x = Math.max(0, tileOffset - (width - TILE_WIDTH) / 2);
     scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
   }, [currentIndex, width, isMotionReduced]);
 
@@ -49,6 +52,6 @@ export function SyllableStrip({ plan, currentSyllable, onSelect }: Props): React
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginBottom: spacing.xs },
-  tiles: { gap: SYLLABLE_TILE_GAP, paddingHorizontal: spacing.lg },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  tiles: { gap: TILE_GAP, paddingHorizontal: spacing.lg },
 });

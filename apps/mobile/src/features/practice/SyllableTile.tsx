@@ -17,9 +17,6 @@ interface Props {
   onSelect(syllable: string): void;
 }
 
-export const SYLLABLE_TILE_SIZE = sizes.touchTarget;
-export const SYLLABLE_TILE_GAP = 6;
-
 export function SyllableTile({ entry, isCurrent, onSelect }: Props): ReactNode {
   const { t } = useTranslation('practice');
   const { syllable, completed, passCount } = entry;
@@ -72,8 +69,8 @@ export function SyllableTile({ entry, isCurrent, onSelect }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   tile: {
-    width: SYLLABLE_TILE_SIZE,
-    height: SYLLABLE_TILE_SIZE,
+    minWidth: sizes.touchTarget,
+    height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: sizes.outlineWidth,

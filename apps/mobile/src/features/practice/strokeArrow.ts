@@ -1,5 +1,5 @@
 import type { GuideStroke, Point } from '../../hangul';
-import { resampleStroke } from '../../hangul/geometry';
+import { getDistance, resampleStroke } from '../../hangul/geometry';
 
 /** Two polylines in the unit box. */
 export interface StrokeArrow {
@@ -8,7 +8,9 @@ export interface StrokeArrow {
 }
 
 const POINT_SPACING = 0.005;
-const HEAD_LENGTH = 0.03;
+/** On a loop, the arrow ends this far before the start dot, which would cover its head. */
+const LOOP_GAP = 0.075;
+const HEAD_LENGTH = 0.034;
 const HEAD_ANGLE = Math.PI / 5;
 
 /** Returns the arrow that follows stroke between two arc lengths, cut to the stroke's own length. */
@@ -18,7 +20,9 @@ export function getStrokeArrow(
   endLength: number,
 ): StrokeArrow {
   const points = resampleStroke(stroke.points, Math.ceil(stroke.length / POINT_SPACING) + 1);
-  const endIndex = Math.min(points.length - 1, Math.round(endLength / POINT_SPACING));
+  const isLoop = getDistance(stroke.start, stroke.end) < stroke.length / 4;
+  const maxLength = isLoop ? stroke.length - LOOP_GAP : stroke.length;
+  const endIndex = Math.round(Math.min(endLength, maxLength) / POINT_SPACING);
   const startIndex = Math.min(endIndex - 1, Math.round(startLength / POINT_SPACING));
   const tip = points[endIndex];
   const previous = points[endIndex - 1];

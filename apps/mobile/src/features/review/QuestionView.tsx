@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AnswerOverlay } from './AnswerOverlay';
 import { JamoPrompt } from './JamoPrompt';
 import { getAutomaticRating, isAttemptOpen } from './question';
 import { QuestionMessage } from './QuestionMessage';
@@ -12,7 +13,6 @@ import { useReviewStore } from './reviewStore';
 import { useQuestion } from './useQuestion';
 import { Button } from '../../components/Button';
 import { GuideGlyph } from '../../components/ink/GuideGlyph';
-import { StrokeAnimation } from '../../components/ink/StrokeAnimation';
 import { TextButton } from '../../components/TextButton';
 import { sizes, spacing } from '../../theme';
 import { AttemptCanvas } from '../practice/AttemptCanvas';
@@ -41,9 +41,9 @@ export function QuestionView({ item, canvasSize, nextLabel, onNext }: Props): Re
     (rating) => rateItem(item, rating),
   );
   const [isRating, setIsRating] = useState(false);
-  const [hasReplayed, setHasReplayed] = useState(false);
   const automaticRating = getAutomaticRating(question);
   const isMissed = automaticRating === 'again';
+  const isAnswerShown = isMissed || isRating;
 
   function rateManually(rating: Rating): void {
     rateItem(item, rating);
@@ -80,18 +80,9 @@ export function QuestionView({ item, canvasSize, nextLabel, onNext }: Props): Re
           disabled={isRating || !isAttemptOpen(question)}
           onStrokeStart={handleStrokeStart}
           onStrokeEnd={handleStrokeEnd}
-          overlay={
-            isMissed &&
-            !hasReplayed && (
-              <StrokeAnimation
-                character={jamo}
-                color="primary"
-                onFinish={() => setHasReplayed(true)}
-              />
-            )
-          }
+          overlay={isAnswerShown && <AnswerOverlay jamo={jamo} isAnimated={isMissed} />}
         >
-          {(isMissed || isRating) && <GuideGlyph character={jamo} isNumbered />}
+          {isAnswerShown && <GuideGlyph character={jamo} />}
         </AttemptCanvas>
       </CanvasWithMessage>
       <View style={styles.buttons}>
