@@ -78,6 +78,18 @@ test('known letters and completion', async ({ app, handwriting, captureScreensho
   await captureScreenshot('practice-summary-completed');
 });
 
+test('dense syllable in a long word', async ({ app, page, t, handwriting, captureScreenshot }) => {
+  await app.open({
+    cards: [createPracticeCard({ koreanText: 'Superstar뷁생일진심으로축하드려요!' })],
+  });
+  await handwriting.openCard();
+  await page.getByRole('radio', { name: t('practice:modes.whole') }).click();
+  await handwriting.pressButton('practice:overview.start');
+  await captureScreenshot('practice-dense-animation');
+  await expect(page.getByTestId('stroke-animation')).toBeHidden();
+  await captureScreenshot('practice-dense-watch');
+});
+
 test('message without Hangul', async ({ app, handwriting, captureScreenshot }) => {
   await app.open({ cards: [createPracticeCard({ koreanText: 'I love you!' })] });
   await handwriting.openCard();

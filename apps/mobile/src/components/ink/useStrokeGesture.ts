@@ -22,6 +22,12 @@ interface StrokeGesture {
   livePath: DerivedValue<string>;
 }
 
+/** Gesture events carry no timestamp, and the Clock service cannot run on the UI thread. */
+function getTouchTimeMs(): number {
+  'worklet';
+  return Date.now();
+}
+
 /** Records strokes on the UI thread. React renders once per stroke, at pen-up. */
 export function useStrokeGesture({
   size,
@@ -52,7 +58,7 @@ export function useStrokeGesture({
     const position = `${Math.round(x * INK_BOX_SIZE)} ${Math.round(y * INK_BOX_SIZE)}`;
     // The short first segment makes the round cap visible as a dot at pen-down.
     activePath.set((path) => (path === '' ? `M${position}h0.1` : `${path}L${position}`));
-    points.set([...points.get(), [x, y, Date.now() - startTimeMs.get()]]);
+    points.set([...points.get(), [x, y, getTouchTimeMs() - startTimeMs.get()]]);
   }
 
   const gesture = Gesture.Pan()
@@ -61,7 +67,7 @@ export function useStrokeGesture({
     .minDistance(0)
     .maxPointers(1)
     .onBegin((touch) => {
-      startTimeMs.set(Date.now());
+      startTimeMs.set(getTouchTimeMs());
       addPoint(touch);
       if (onStrokeStart) scheduleOnRN(onStrokeStart);
     })
