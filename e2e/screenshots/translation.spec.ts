@@ -84,6 +84,34 @@ test('translation: failures', async ({ app, page, t, captureScreenshot, allowFai
   await captureScreenshot('translation-literal');
 });
 
+test('translation: failures of a card that has Korean', async ({
+  app,
+  page,
+  t,
+  captureScreenshot,
+  allowFailedRequest,
+}) => {
+  const failures = [
+    { name: 'engineFailed', code: 'engine_failed', status: 502 },
+    { name: 'inProgress', code: 'duplicate_in_flight', status: 409 },
+    { name: 'invalidText', code: 'invalid_text', status: 400 },
+    { name: 'wrongDate', code: 'invalid_local_date', status: 400 },
+    { name: 'signedOut', code: 'invalid_session', status: 401 },
+    { name: 'serverError', code: 'internal_error', status: 500 },
+  ];
+  allowFailedRequest('/translate');
+  await openCard(app, { koreanText: '늘 건강하세요.' });
+
+  for (const { name, code, status } of failures) {
+    const json = { code, message: code };
+    await page.route(`${API_URL}/translate`, (route) => route.fulfill({ status, json }));
+    await clickButton(app, t('translation:translate'));
+    await expect(page.getByText(t(`translation:failures.${name}.message`))).toBeVisible();
+    await captureScreenshot(`translation-failure-${name}`);
+    await clickButton(app, t('common:back'));
+  }
+});
+
 test('translation: empty and loading', async ({ app, page, t, captureScreenshot }) => {
   await openCard(app, { reachedStep: 'translate' });
   await captureScreenshot('translation-empty');

@@ -165,6 +165,15 @@ it('says when all 30 translations are used', async () => {
   expect(screen.getByText(/You’ve used all 30 translations/)).toBeOnTheScreen();
 });
 
+it('says when the server refuses the receipt', async () => {
+  const { server } = await renderPremiumScreen();
+  server.receiptErrorCode = 'invalid_receipt';
+
+  await pressControl('Get the 7-day pass');
+
+  expect(screen.getByText(/We couldn’t verify this purchase/)).toBeOnTheScreen();
+});
+
 it('activates a paid purchase only once Retry has delivered its receipt', async () => {
   const { server } = await renderPremiumScreen();
   server.receiptErrorCode = 'service_unavailable';

@@ -161,6 +161,20 @@ describe('I already have the Korean', () => {
     expect(server.getTranslateRequests()).toHaveLength(0);
   });
 
+  it('shows the Korean at once while a translation is in flight', async () => {
+    const { server } = await renderWriteScreen();
+    const resumeEngine = server.pauseEngine();
+    await pressControl('Translate');
+    await pressControl('Back');
+
+    await pressControl('I already have the Korean');
+    await enterText('Korean text', '사랑해요');
+    await pressControl('Save');
+
+    expect(screen.getByLabelText('사랑해요')).toBeOnTheScreen();
+    await runAndSettle(resumeEngine);
+  });
+
   it('refuses text without Hangul', async () => {
     await renderWriteScreen();
 

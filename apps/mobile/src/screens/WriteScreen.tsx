@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Notice } from '../components/Notice';
@@ -19,9 +19,13 @@ import { useMessageScroll } from '../features/write/useMessageScroll';
 import { WriteActions } from '../features/write/WriteActions';
 import { spacing } from '../theme';
 
+/** In a shorter window, several rows of occasions would push the message out of view. */
+const MIN_WRAPPED_OCCASIONS_HEIGHT = 700;
+
 export function WriteScreen({ route }: StaticScreenProps<{ cardId: string }>): ReactNode {
   const { cardId } = route.params;
   const { t } = useTranslation('write');
+  const { height } = useWindowDimensions();
   const cards = useCardRepository();
   const card = useCard(cardId);
   const translation = findSelectedTranslation(card, useCardTranslations(card) ?? []);
@@ -44,6 +48,7 @@ export function WriteScreen({ route }: StaticScreenProps<{ cardId: string }>): R
       <View style={styles.occasion}>
         <AppText variant="captionStrong">{t('occasion')}</AppText>
         <OccasionPicker
+          isSingleRow={height < MIN_WRAPPED_OCCASIONS_HEIGHT}
           selectedOccasion={card.occasion}
           onSelect={(occasion) => cards.updateCard(cardId, { occasion })}
         />

@@ -11,7 +11,7 @@ import { ltrStyle, spacing } from '../../theme';
 
 const POSES = { free: 'standing', active: 'cheering', exhausted: 'sleeping' } as const;
 
-/** On a shorter window, the artwork would push the offers out of view. */
+/** On a shorter window, the full artwork would push the offers out of view. */
 const MIN_ARTWORK_WINDOW_HEIGHT = 640;
 
 export function PremiumHero(): ReactNode {
@@ -23,7 +23,11 @@ export function PremiumHero(): ReactNode {
 
   return (
     <View style={styles.hero}>
-      {height >= MIN_ARTWORK_WINDOW_HEIGHT && (
+      {height < MIN_ARTWORK_WINDOW_HEIGHT ? (
+        <View style={styles.smallMascot}>
+          <Mascot pose={POSES[variant]} width={78} />
+        </View>
+      ) : (
         <View style={[styles.artwork, ltrStyle]}>
           <View style={styles.envelope}>
             <Sticker stickerId="envelope" size={56} />
@@ -59,6 +63,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
+  smallMascot: { alignSelf: 'center' },
   envelope: { marginBottom: spacing.xl, transform: [{ rotate: '-12deg' }] },
   heart: { marginTop: spacing.xl, marginLeft: spacing.md, transform: [{ rotate: '12deg' }] },
 });

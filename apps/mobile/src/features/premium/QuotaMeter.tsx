@@ -19,7 +19,7 @@ export function QuotaMeter({ remainingCount, limit }: Props): ReactNode {
     <View aria-hidden style={[styles.meter, isGrid && styles.grid]}>
       {Array.from({ length: limit }, (_, index) => (
         <View key={index} style={[isGrid && styles.cell, index >= remainingCount && styles.used]}>
-          {isGrid ? <View style={styles.cellFill} /> : <Icon icon={Mail} />}
+          {isGrid ? <View style={styles.cellFill} /> : <Icon icon={Mail} size={20} />}
         </View>
       ))}
     </View>

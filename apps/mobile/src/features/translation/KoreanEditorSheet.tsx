@@ -1,7 +1,7 @@
 import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CharacterCount } from './CharacterCount';
 import { DiscardPrompt } from './DiscardPrompt';
@@ -26,6 +26,9 @@ interface Props {
   onClose(): void;
 }
 
+/** The share of the window's height at which the input and Save both fit above the keyboard. */
+const INPUT_HEIGHT_RATIO = 0.2;
+
 export function KoreanEditorSheet({
   title,
   initialText,
@@ -34,6 +37,7 @@ export function KoreanEditorSheet({
   onClose,
 }: Props): ReactNode {
   const { t } = useTranslation(['translation', 'common']);
+  const inputHeight = useWindowDimensions().height * INPUT_HEIGHT_RATIO;
   // The input is uncontrolled, so that composition is never interrupted. A new key resets it.
   const [input, setInput] = useState({ key: 0, defaultValue: initialText });
   const [typedText, setTypedText] = useState(initialText);
@@ -86,7 +90,7 @@ export function KoreanEditorSheet({
         multiline
         autoFocus
         onChangeText={setTypedText}
-        style={styles.input}
+        style={[styles.input, { height: inputHeight }]}
       />
       <View style={styles.hintRow}>
         <AppText variant="caption" color="textMuted" style={styles.hint}>
@@ -107,7 +111,6 @@ export function KoreanEditorSheet({
 
 const styles = StyleSheet.create({
   input: {
-    height: 164,
     paddingVertical: spacing.md,
     fontSize: typography.korean.fontSize,
     textAlign: 'left',

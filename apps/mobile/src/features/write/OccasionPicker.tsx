@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { Sticker } from '../../components/stickers/Sticker';
@@ -9,8 +9,8 @@ import { spacing } from '../../theme';
 import { type Occasion, OCCASIONS } from '../cards/card';
 
 interface Props {
-  /** The options in display order. */
-  occasions?: readonly Occasion[];
+  /** Lays the options out in one scrolling row, which starts with the initial selection. */
+  isSingleRow: boolean;
   selectedOccasion: Occasion;
   /** Called only for an occasion other than selectedOccasion. */
   onSelect(occasion: Occasion): void;
@@ -24,14 +24,12 @@ const OCCASION_STICKERS: Record<Occasion, StickerId> = {
   other: 'envelope',
 };
 
-export function OccasionPicker({
-  occasions = OCCASIONS,
-  selectedOccasion,
-  onSelect,
-}: Props): ReactNode {
+export function OccasionPicker({ isSingleRow, selectedOccasion, onSelect }: Props): ReactNode {
   const { t } = useTranslation(['write', 'cards']);
+  const [initialOccasion] = useState(selectedOccasion);
+  const occasions = isSingleRow ? [...new Set([initialOccasion, ...OCCASIONS])] : OCCASIONS;
 
-  return (
+  const chips = (
     <View role="radiogroup" aria-label={t('occasion')} style={styles.chips}>
       {occasions.map((occasion) => (
         <Chip
@@ -44,8 +42,23 @@ export function OccasionPicker({
       ))}
     </View>
   );
+
+  if (!isSingleRow) return chips;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {chips}
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  rowContent: { paddingHorizontal: spacing.lg },
 });

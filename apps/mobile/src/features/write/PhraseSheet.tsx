@@ -1,6 +1,5 @@
 import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { OccasionPicker } from './OccasionPicker';
 import { PhraseRow } from './PhraseRow';
@@ -8,8 +7,7 @@ import { AppText } from '../../components/AppText';
 import { ListPanel } from '../../components/ListPanel';
 import { Sheet } from '../../components/Sheet';
 import type { Language } from '../../locales/languages';
-import { spacing } from '../../theme';
-import { type Occasion, OCCASIONS } from '../cards/card';
+import type { Occasion } from '../cards/card';
 import { PHRASE_SECTIONS } from '../phrases/phraseCatalog';
 import { getLocalizedPhrases } from '../phrases/phraseText';
 
@@ -25,18 +23,10 @@ export function PhraseSheet({ initialOccasion, language, onSelect, onClose }: Pr
   const { t } = useTranslation('write');
   const [occasion, setOccasion] = useState(initialOccasion);
   const phrases = getLocalizedPhrases(language).filter((phrase) => phrase.occasion === occasion);
-  const occasions = [initialOccasion, ...OCCASIONS.filter((other) => other !== initialOccasion)];
 
   return (
     <Sheet title={t('phraseIdeas')} isFullHeight onClose={onClose}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.occasions}
-        contentContainerStyle={styles.occasionsContent}
-      >
-        <OccasionPicker occasions={occasions} selectedOccasion={occasion} onSelect={setOccasion} />
-      </ScrollView>
+      <OccasionPicker isSingleRow selectedOccasion={occasion} onSelect={setOccasion} />
       <AppText variant="caption" color="textMuted">
         {t('phraseHint')}
       </AppText>
@@ -62,8 +52,3 @@ export function PhraseSheet({ initialOccasion, language, onSelect, onClose }: Pr
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  occasions: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  occasionsContent: { paddingHorizontal: spacing.lg },
-});
