@@ -23,7 +23,7 @@ export function TranslationEmpty({ card }: { card: Card }): ReactNode {
 
   const footer = (
     <>
-      <QuotaCaption isCentered />
+      <QuotaCaption />
       <Button variant="secondary" label={t('editMessage')} onPress={() => openStep('write')} />
       {isAtLimit ? (
         <Button label={t('limit.openPremium')} onPress={() => navigate('Premium')} />

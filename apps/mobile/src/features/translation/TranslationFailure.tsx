@@ -14,7 +14,6 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { StateView } from '../../components/StateView';
-import { TextButton } from '../../components/TextButton';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { spacing } from '../../theme';
 import type { Card } from '../cards/card';
@@ -37,9 +36,10 @@ export function TranslationFailure({ card, error, options }: Props): ReactNode {
   const message = t(`failures.${failure.name}.message`);
   useAnnouncement(message);
 
+  const keepAction = { label: t('keepKorean'), onPress: () => dismissRequest(card.id) };
   const footer = (
     <>
-      <QuotaCaption isCentered />
+      <QuotaCaption action={card.koreanText === '' ? undefined : keepAction} />
       {failure.offersPlainEngine && options.mode === 'ai' && (
         <Button
           variant="secondary"
@@ -73,9 +73,6 @@ export function TranslationFailure({ card, error, options }: Props): ReactNode {
           message={t(failure.mayBeCounted ? 'countedOnce' : 'notCounted')}
           style={styles.notice}
         />
-        {card.koreanText !== '' && (
-          <TextButton label={t('keepKorean')} onPress={() => dismissRequest(card.id)} />
-        )}
       </StateView>
     </TranslationLayout>
   );

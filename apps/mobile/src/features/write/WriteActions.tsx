@@ -2,15 +2,12 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { usePhraseTranslation } from './usePhraseTranslation';
 import { Button } from '../../components/Button';
-import { TextButton } from '../../components/TextButton';
 import { useToast } from '../../components/ToastProvider';
 import { countCharacters } from '../../locales/text';
-import { spacing } from '../../theme';
 import { type Card, MAX_KOREAN_TEXT_LENGTH } from '../cards/card';
 import { useOpenStep } from '../cards/useOpenStep';
 import { QuotaCaption } from '../premium/QuotaCaption';
@@ -47,16 +44,13 @@ export function WriteActions({ card, isTranslated }: Props): ReactNode {
   return (
     <>
       {!isKeyboardVisible && (
-        <View style={styles.row}>
-          <QuotaCaption style={styles.rowItem} />
-          <TextButton
-            label={t('ownKorean')}
-            variant="captionStrong"
-            disabled={!hasValidNames(card)}
-            onPress={() => setIsEditorOpen(true)}
-            style={styles.rowItem}
-          />
-        </View>
+        <QuotaCaption
+          action={{
+            label: t('ownKorean'),
+            disabled: !hasValidNames(card),
+            onPress: () => setIsEditorOpen(true),
+          }}
+        />
       )}
       {!isKeyboardVisible && !isTranslated && phraseTranslation && (
         <Button
@@ -83,15 +77,3 @@ export function WriteActions({ card, isTranslated }: Props): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    // The button's touch target provides the footer's spacing.
-    marginVertical: -spacing.sm,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  rowItem: { flexShrink: 1 },
-});
