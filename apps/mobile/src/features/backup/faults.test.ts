@@ -35,6 +35,18 @@ describe('a lost response to an upload', () => {
 
     expect(getSourceTexts(first)).toEqual(['Original']);
   });
+
+  it('does not bring back a new card that another phone deletes', async () => {
+    const { server, first, second } = await createSyncedPhones();
+    const cardId = addCard(first, { sourceText: 'Deleted' });
+    server.dropNextResponse('PUT /cards/:id');
+    await syncApps(first, second);
+    second.cards.deleteCard(cardId);
+
+    await syncApps(second, first);
+
+    expect(getSourceTexts(first)).toEqual(['Original']);
+  });
 });
 
 describe.each(['keyValueStorage', 'fileStorage'])(

@@ -28,6 +28,11 @@ function hasLocalChange({ localUpdatedAt, record }: CardSyncState): boolean {
   );
 }
 
+/** A tombstone proves that the server stored a first upload, although its response was lost. */
+function isUnchangedSinceFirstUpload({ localUpdatedAt, record }: CardSyncState): boolean {
+  return record.revision === 0 && localUpdatedAt === record.pendingUpload?.updatedAt;
+}
+
 /** Returns the next step that brings a card and its backup together, or null if there is none. */
 export function selectSyncAction(state: CardSyncState): SyncAction | null {
   const { localUpdatedAt, isUnreadable, record, remote } = state;
@@ -36,7 +41,8 @@ export function selectSyncAction(state: CardSyncState): SyncAction | null {
     if (isUnreadable) return null;
     if (localUpdatedAt === null) return 'removeRecord';
     if (!remote) return 'upload';
-    return hasLocalChange(state) ? 'moveToNewId' : 'deleteLocal';
+    const hasUnseenEdit = hasLocalChange(state) && !isUnchangedSinceFirstUpload(state);
+    return hasUnseenEdit ? 'moveToNewId' : 'deleteLocal';
   }
 
   if (isUnreadable) return 'download';
