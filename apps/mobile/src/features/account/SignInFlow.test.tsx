@@ -96,6 +96,17 @@ describe('e-mail step', () => {
 
     expect(screen.getByText(/Try again after Mar 9, 2026.*11:30/)).toBeOnTheScreen();
   });
+
+  it('does not report a sent code when a request over the daily limit is repeated', async () => {
+    const { user, apiTransport } = await renderEmailStep();
+    apiTransport.setHandler('POST /auth/code', () => createErrorResponse('rate_limited', 5400));
+    await submitEmail(user);
+    apiTransport.setHandler('POST /auth/code', () => createErrorResponse('rate_limited', 55));
+
+    await pressButton(user, 'Send code');
+
+    expect(screen.getByText(/Too many codes were requested/)).toBeOnTheScreen();
+  });
 });
 
 describe('code step', () => {

@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { useSessionStore } from './sessionStore';
 import { useApiClient } from '../../api/apiClient';
 import { ApiError } from '../../api/apiError';
@@ -21,24 +23,33 @@ interface AccountActions {
   deleteAccount(): Promise<void>;
 }
 
-/** A refusal within the resend interval means that the address has a recent code, which still works. */
-function getRemainingResendSeconds(error: unknown): number {
-  const seconds = error instanceof ApiError ? error.retryAfterSeconds : undefined;
-  if (seconds === undefined || seconds > RESEND_INTERVAL_SECONDS) throw error;
-  return seconds;
-}
-
 export function useAccountActions(): AccountActions {
   const api = useApiClient();
   const { clock } = useServices();
   const uiLang = useLanguage();
   const setSession = useSessionStore((state) => state.setSession);
+  const limitErrorsRef = useRef(new Map<string, ApiError>());
+
+  /**
+   * A refusal within the resend interval means that email has a recent code, which still works,
+   * unless the previous request exceeded the daily limit. Rethrows any other error.
+   */
+  function getRemainingResendSeconds(email: string, error: unknown): number {
+    if (!(error instanceof ApiError) || error.retryAfterSeconds === undefined) throw error;
+    if (error.retryAfterSeconds > RESEND_INTERVAL_SECONDS) limitErrorsRef.current.set(email, error);
+    const limitError = limitErrorsRef.current.get(email);
+    if (limitError) throw limitError;
+    return error.retryAfterSeconds;
+  }
 
   return {
     async sendCode(email) {
       const delaySeconds = await api
         .sendRequest((client) => client.POST('/auth/code', { body: { email, uiLang } }))
-        .then(() => RESEND_INTERVAL_SECONDS, getRemainingResendSeconds);
+        .then(
+          () => RESEND_INTERVAL_SECONDS,
+          (error) => getRemainingResendSeconds(email, error),
+        );
       return { email, resendAt: new Date(clock.getNow().getTime() + delaySeconds * 1000) };
     },
 
