@@ -10,10 +10,13 @@ import { isSyllable, romanizeText } from '../../../hangul';
 import { colors, ltrStyle, sizes, spacing } from '../../../theme';
 
 const MIN_SIZE = { width: 320, height: 200 };
+/** A longer romanization needs a smaller font to stay on one line. */
+const MAX_TITLE_LENGTH = 21;
 
 /** Fills the free space with the word to copy, above its romanization. */
 export function CurrentWord({ step }: { step: CopyStep }): ReactNode {
   const [{ width, height }, handleLayout] = useLayoutSize(MIN_SIZE);
+  const romanization = romanizeText(step.text);
   const gridBounds = {
     width: width - 2 * spacing.lg,
     height: height - spacing.sm - sizes.touchTarget,
@@ -27,13 +30,13 @@ export function CurrentWord({ step }: { step: CopyStep }): ReactNode {
         <View style={styles.reading}>
           <AppText
             language="ko"
-            variant="title"
+            variant={romanization.length > MAX_TITLE_LENGTH ? 'captionStrong' : 'title'}
             numberOfLines={2}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={1.3}
             style={styles.romanization}
           >
-            {romanizeText(step.text)}
+            {romanization}
           </AppText>
           <ListenButton koreanText={step.text} />
         </View>
