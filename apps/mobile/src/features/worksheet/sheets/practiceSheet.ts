@@ -9,6 +9,7 @@ import { getGuideStrokes, getSyllableJamo, romanizeText } from '../../../hangul'
 import { colors } from '../../../theme/colors';
 import { getDistinctSyllables } from '../../practice/messageText';
 import { splitChunks } from '../chunks';
+import { fitFontSize } from '../textWidth';
 
 const SQUARE_SIZE = 20;
 const SQUARE_COUNT = 7;
@@ -22,6 +23,7 @@ const ROMANIZATION_CENTER = (SQUARE_SIZE + SQUARES_LEFT) / 2;
 const JAMO_SIZE = 5;
 const NUMBER_RADIUS = 1.1;
 const NUMBER_FONT_SIZE = 1.7;
+const MAX_NUMBER_WIDTH = 1.6;
 
 function renderSquares(left: number, squareCount: number, color: string): string[] {
   const width = squareCount * SQUARE_SIZE;
@@ -49,12 +51,14 @@ function renderStrokeNumbers(syllable: string): string[] {
   return centers.flatMap((center, index) => {
     const x = center.x * SQUARE_SIZE;
     const y = center.y * SQUARE_SIZE;
+    const label = String(index + 1);
+    const fontSize = fitFontSize(label, NUMBER_FONT_SIZE, MAX_NUMBER_WIDTH);
     return [
       renderElement('circle', { cx: x, cy: y, r: NUMBER_RADIUS, fill: colors.primary }),
-      renderText(String(index + 1), {
+      renderText(label, {
         x,
-        y: y + NUMBER_FONT_SIZE * 0.36,
-        fontSize: NUMBER_FONT_SIZE,
+        y: y + fontSize * 0.36,
+        fontSize,
         color: colors.onPrimary,
         isBold: true,
       }),
