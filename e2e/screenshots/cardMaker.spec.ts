@@ -70,6 +70,7 @@ test('card maker: longest text on a finished card', async ({
   captureScreenshot,
 }) => {
   await openCardMaker(app, { ...LONG_CARD, occasion: 'other', status: 'finished' });
+  await clickControl('tab', 'cardMaker:tabs.layout');
   await clickControl('radio', 'cardMaker:formats.square');
   await captureScreenshot('card-maker-longest-text');
 });

@@ -50,12 +50,20 @@ export async function renderCardMaker(options: CardOptions & { app?: TestApp } =
   };
 }
 
+const RESTING_GESTURE = {
+  numberOfPointers: 1,
+  translationX: 0,
+  translationY: 0,
+  scale: 1,
+  rotation: 0,
+};
+
 /** Activates a gesture and keeps it active, which fireGestureHandler cannot do. */
 export async function startGesture(testId: string, startValues: object) {
   const { handlerTag } = getByGestureTestId(testId);
   const emitEvent = (name: string, values: object) =>
     act(async () => {
-      DeviceEventEmitter.emit(name, { handlerTag, numberOfPointers: 1, ...startValues, ...values });
+      DeviceEventEmitter.emit(name, { handlerTag, ...RESTING_GESTURE, ...startValues, ...values });
     });
   const changeState = (oldState: State, state: State) =>
     emitEvent('onGestureHandlerStateChange', { oldState, state });

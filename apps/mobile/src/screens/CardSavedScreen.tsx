@@ -37,6 +37,7 @@ export function CardSavedScreen({ route }: StaticScreenProps<{ cardId: string }>
       contentStyle={styles.content}
       footer={
         <>
+          <PaperButton cardId={cardId} />
           <ButtonRow>
             <Button
               variant="secondary"
@@ -45,12 +46,11 @@ export function CardSavedScreen({ route }: StaticScreenProps<{ cardId: string }>
               isBusy={activeMethod !== null}
               onPress={() => deliverCard('share')}
             />
-            <PaperButton cardId={cardId} />
+            <Button
+              label={t('common:done')}
+              onPress={() => navigation.dispatch(StackActions.popToTop())}
+            />
           </ButtonRow>
-          <Button
-            label={t('common:done')}
-            onPress={() => navigation.dispatch(StackActions.popToTop())}
-          />
           {exportView}
         </>
       }

@@ -42,6 +42,14 @@ it('ignores an edit that changes nothing', async () => {
   expect(cards.getCard(cardId).updatedAt).toBe(expected);
 });
 
+it('ignores an edit that would store an invalid design', async () => {
+  const { editor, loadDesign } = await createEditor();
+
+  editor.setDesignFields({ textBox: { ...TEMPLATES.cake.textBox, x: NaN } });
+
+  expect(await loadDesign()).toEqual(TEMPLATES.cake);
+});
+
 it('does not undo over a restored backup', async () => {
   const { cards, cardId, editor, loadDesign } = await createEditor();
   editor.setDesignFields({ format: 'story' });

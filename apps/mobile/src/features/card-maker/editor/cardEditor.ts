@@ -73,6 +73,8 @@ function createCardEditor(cards: CardRepository, cardId: string): CardEditor {
     if (!current) return;
     const design = change(current.design);
     if (JSON.stringify(design) === JSON.stringify(current.design)) return;
+    // A NaN from a gesture would be stored as null, and make the whole design unreadable.
+    if (!DESIGN_DOCUMENT.schema.safeParse(design).success) return;
     commitEdit(current, { ...current, design });
   }
 

@@ -41,12 +41,13 @@ export function InkPreview({ letter, cells, currentCharacter }: Props): ReactNod
   const placements = layout.lines.map(({ words }) =>
     words.flat().find(({ character }) => character === currentCharacter),
   );
-  const currentLineMiddle = (placements.findIndex(Boolean) + 0.5) * lineSpacing;
+  const visibleLineCount = Math.round(height / lineSpacing);
+  const topLineIndex = placements.findIndex(Boolean) - Math.floor(visibleLineCount / 2);
+  const scrollOffset = Math.max(0, topLineIndex) * lineSpacing;
 
   useEffect(() => {
-    const y = Math.max(0, spacing.xs + currentLineMiddle - height / 2);
-    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
-  }, [currentLineMiddle, height, isMotionReduced]);
+    scrollRef.current?.scrollTo({ y: scrollOffset, animated: !isMotionReduced });
+  }, [scrollOffset, isMotionReduced]);
 
   return (
     <View
@@ -99,7 +100,7 @@ const styles = StyleSheet.create({
     borderRadius: sizes.radius,
     backgroundColor: colors.surface,
   },
-  lines: { marginHorizontal: spacing.md, marginTop: spacing.xs, marginBottom: spacing.sm },
+  lines: { marginHorizontal: spacing.md },
   rule: {
     position: 'absolute',
     left: 0,

@@ -1,4 +1,4 @@
-import { getInkCells, getUnwrittenCharacters, setInkCells } from './cardInk';
+import { getInkCells, getUnwrittenCharacters, INK_DOCUMENT, setInkCells } from './cardInk';
 import { getInkGlyph } from './inkGlyph';
 import { createBodyCard, createInk } from '../../../../test/cardMakerFixtures';
 import { parseLetter } from '../text/cardLetter';
@@ -9,6 +9,15 @@ const getCellPoints = (ink, text, index) =>
   getInkCells(ink, createLetter(text))
     .get(index)
     .map(({ points }) => points);
+
+it.each([[[]], [[[0, 0]]], [[[0, null, 0]]]])(
+  'rejects a stored stroke with the points %j',
+  (points) => {
+    const document = { letterText: '가', inkStrokes: [{ characterIndex: 0, points }] };
+
+    expect(INK_DOCUMENT.schema.safeParse(document).success).toBe(false);
+  },
+);
 
 describe('after Edit Korean', () => {
   it('moves the ink of a remaining character to its new index', () => {

@@ -1,14 +1,23 @@
 import { z } from 'zod';
 
-import { type InkStroke, inkStrokeSchema } from '../../../components/ink/inkStroke';
+import type { InkPoint, InkStroke } from '../../../components/ink/inkStroke';
 import type { CardDocumentType } from '../../cards/cardDocument';
 import { type CardLetter, getWritableCharacters, type LetterCharacter } from '../text/cardLetter';
+
+function isInkPoint(value: unknown): boolean {
+  return Array.isArray(value) && value.length === 3 && value.every(Number.isFinite);
+}
+
+// A long letter has 20,000 points. A zod tuple per point would stall the list of thumbnails.
+const pointsSchema = z.custom<InkPoint[]>(
+  (value) => Array.isArray(value) && value.length > 0 && value.every(isInkPoint),
+);
 
 const cardInkSchema = z.object({
   /** The text that the ink was written for. It differs from the card's after Edit Korean. */
   letterText: z.string(),
   /** characterIndex counts the code points of letterText. Points are relative to that cell. */
-  inkStrokes: z.array(inkStrokeSchema.extend({ characterIndex: z.int().nonnegative() })),
+  inkStrokes: z.array(z.object({ characterIndex: z.int().nonnegative(), points: pointsSchema })),
 });
 
 export type CardInk = z.infer<typeof cardInkSchema>;

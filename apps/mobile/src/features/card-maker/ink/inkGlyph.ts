@@ -31,16 +31,15 @@ const DOT_PATH = `h${DOT_SIDE}v${DOT_SIDE}h${-DOT_SIDE}v${-DOT_SIDE}`;
 const glyphCache = new WeakMap<CellStroke, InkGlyph>();
 
 function getBounds(strokes: readonly CellStroke[]): Box {
-  const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-  for (const { points } of strokes) {
-    for (const point of points) {
-      bounds.left = Math.min(bounds.left, point[0]);
-      bounds.right = Math.max(bounds.right, point[0]);
-      bounds.top = Math.min(bounds.top, point[1]);
-      bounds.bottom = Math.max(bounds.bottom, point[1]);
-    }
-  }
-  return bounds;
+  const points = strokes.flatMap((stroke) => stroke.points);
+  const xValues = points.map((point) => point[0]);
+  const yValues = points.map((point) => point[1]);
+  return {
+    left: Math.min(...xValues),
+    right: Math.max(...xValues),
+    top: Math.min(...yValues),
+    bottom: Math.max(...yValues),
+  };
 }
 
 function createInkGlyph(character: string, strokes: readonly CellStroke[]): InkGlyph {
@@ -52,22 +51,24 @@ function createInkGlyph(character: string, strokes: readonly CellStroke[]): InkG
     : CELL_SIZE;
   const middleY = isNormalized ? (top + bottom) / 2 : 0.5;
 
-  const commands: string[] = [];
+  let path = '';
   let penX = 0;
   let penY = 0;
   for (const { points } of strokes) {
-    let strokeLength = 0;
-    points.forEach((point, pointIndex) => {
+    const offsets: number[] = [];
+    for (const point of points) {
       const x = Math.round(((point[0] - left) * scale + SIDE_BEARING) * INK_BOX_SIZE);
       const y = Math.round((point[1] - middleY) * scale * INK_BOX_SIZE);
-      commands.push(`${pointIndex === 0 ? 'm' : 'l'}${x - penX} ${y - penY}`);
-      if (pointIndex > 0) strokeLength += Math.hypot(x - penX, y - penY);
+      offsets.push(x - penX, y - penY);
       penX = x;
       penY = y;
-    });
-    if (strokeLength < DOT_SIDE) commands.push(DOT_PATH);
+    }
+    const isTap =
+      points.length <= 3 && offsets.slice(2).every((offset) => Math.abs(offset) < DOT_SIDE);
+    // In SVG, each pair after the first pair of a move is a line.
+    path += `m${offsets.join(' ')}${isTap ? DOT_PATH : ''}`;
   }
-  return { width: (right - left) * scale + 2 * SIDE_BEARING, path: commands.join('') };
+  return { width: (right - left) * scale + 2 * SIDE_BEARING, path };
 }
 
 export function getInkGlyph(character: string, strokes: readonly CellStroke[]): InkGlyph {

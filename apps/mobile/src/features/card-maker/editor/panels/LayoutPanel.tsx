@@ -21,7 +21,8 @@ export function LayoutPanel({
 }: PanelProps): ReactNode {
   const { t } = useTranslation('cardMaker');
   const { occasion } = useCard(cardId);
-  const previewHeight = usePanelMetrics().optionsHeight - SWATCH_INSET;
+  const { optionsHeight, swatchSize } = usePanelMetrics();
+  const previewHeight = optionsHeight - SWATCH_INSET;
   const previewWidth = previewHeight / getCardHeight('portrait');
   const previews = useMemo(
     () =>
@@ -50,8 +51,8 @@ export function LayoutPanel({
           <Swatch
             key={templateId}
             label={t(`templates.${templateId}`)}
-            width={previewWidth + SWATCH_INSET}
-            height={previewHeight + SWATCH_INSET}
+            width={Math.max(swatchSize, previewWidth + SWATCH_INSET)}
+            height={optionsHeight}
             onPress={() => selectTemplate(templateId)}
           >
             <CardPreview content={preview} width={previewWidth} height={previewHeight} />

@@ -16,13 +16,13 @@ interface Props {
 
 /** Fills a panel that has no options to show. */
 export function PanelMessage({ stickerId, message, children }: Props): ReactNode {
-  const { previewSize } = usePanelMetrics();
+  const { previewSize, messageVariant } = usePanelMetrics();
 
   return (
     <View style={styles.panel}>
       <ScrollView contentContainerStyle={styles.row}>
         <Sticker stickerId={stickerId} size={previewSize} />
-        <AppText variant="caption" style={styles.message}>
+        <AppText variant={messageVariant} style={styles.message}>
           {message}
         </AppText>
       </ScrollView>

@@ -1,5 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
+import type { TextVariant } from '../../../../theme';
+
 interface PanelMetrics {
   /** A short screen has one row of swatches, which leaves more height to the card. */
   rowCount: number;
@@ -7,6 +9,7 @@ interface PanelMetrics {
   swatchSize: number;
   /** The height of the picture in an OptionTile. */
   previewSize: number;
+  messageVariant: TextVariant;
 }
 
 const MIN_REGULAR_WINDOW_HEIGHT = 740;
@@ -15,12 +18,14 @@ const COMPACT_METRICS: PanelMetrics = {
   optionsHeight: 62,
   swatchSize: 56,
   previewSize: 32,
+  messageVariant: 'label',
 };
 const REGULAR_METRICS: PanelMetrics = {
   rowCount: 2,
   optionsHeight: 112,
   swatchSize: 56,
   previewSize: 64,
+  messageVariant: 'caption',
 };
 
 export function usePanelMetrics(): PanelMetrics {

@@ -57,6 +57,8 @@ export function useLayerDrag(
     const { id } = drag.startLayer;
     const unsnappedFrame = constrainFrame(id, getFrame(drag), cardHeight);
     const frame = snapFrame(unsnappedFrame, cardHeight);
+    // Two touches at one point report a scale of 0 or NaN.
+    if (Object.values(frame).some((value) => !Number.isFinite(value))) return;
     const hasReachedCenterLine =
       (frame.x === 0.5 && drag.frame.x !== frame.x) ||
       (frame.y === cardHeight / 2 && drag.frame.y !== frame.y);
