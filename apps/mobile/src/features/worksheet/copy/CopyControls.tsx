@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CopyProgress } from './useCopyProgress';
-import type { NextButtonSide } from '../preferences';
 import { Button } from '../../../components/Button';
 import { ltrStyle, spacing } from '../../../theme';
+import type { NextButtonSide } from '../preferences';
 
 interface Props extends CopyProgress {
   nextButtonSide: NextButtonSide;
