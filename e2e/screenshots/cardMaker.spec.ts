@@ -1,11 +1,12 @@
+import { TEMPLATES } from '../../apps/mobile/src/features/card-maker/design/templates';
 import {
+  createBodyCard,
   createInk,
   createStickerDesign,
   LONG_CARD,
   PHOTO_DESIGN,
   SHORT_CARD,
 } from '../../apps/mobile/test/cardMakerFixtures';
-import { TEMPLATES } from '../../apps/mobile/src/features/card-maker/design/templates';
 import { createConcertPhoto } from '../../apps/mobile/test/createConcertPhoto';
 import {
   type AppInstall,
@@ -121,6 +122,32 @@ test('card maker: write it out', async ({ app, clickControl, captureScreenshot }
   await captureScreenshot('card-maker-write-syllable');
   await clickControl('button', 'ink:fill.open');
   await captureScreenshot('card-maker-write-fill');
+});
+
+test('card maker: write it out with the longest text', async ({
+  app,
+  clickControl,
+  captureScreenshot,
+}) => {
+  await openCardMaker(app, {
+    ...LONG_CARD,
+    documents: { design: INK_DESIGN, ink: createInk(LONG_CARD, 150) },
+  });
+  await clickControl('tab', 'cardMaker:tabs.text');
+  await clickControl('button', 'ink:title');
+  await clickControl('button', 'ink:next');
+  await captureScreenshot('card-maker-write-longest-text');
+});
+
+test('card maker: write it out without Korean', async ({
+  app,
+  clickControl,
+  captureScreenshot,
+}) => {
+  await openCardMaker(app, createBodyCard(''));
+  await clickControl('tab', 'cardMaker:tabs.text');
+  await clickControl('button', 'ink:title');
+  await captureScreenshot('card-maker-write-empty');
 });
 
 test('card maker: saving', async ({ app, page, t, clickControl, captureScreenshot }) => {

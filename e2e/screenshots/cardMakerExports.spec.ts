@@ -11,7 +11,7 @@ import {
   SHORT_CARD,
 } from '../../apps/mobile/test/cardMakerFixtures';
 import { createConcertPhoto } from '../../apps/mobile/test/createConcertPhoto';
-import { type AppInstall, createCard, type SeedCard, test } from '../support';
+import { type AppInstall, createCard, expect, type SeedCard, test } from '../support';
 import { OUTPUT_DIRECTORY } from '../support/environment';
 
 test.beforeEach(() => {

@@ -125,8 +125,9 @@ it('states the sticker limit when it is reached', async () => {
   expect(screen.getByText(LIMIT_MESSAGE)).toBeOnTheScreen();
 });
 
-it('states the sticker limit when a duplicate would exceed it', async () => {
-  await renderCardMaker({ design: createStickerDesign(50) });
+it('states the sticker limit on another tab when a duplicate would exceed it', async () => {
+  const { pressControl } = await renderCardMaker({ design: createStickerDesign(50) });
+  await pressControl('tab', 'Photo');
 
   performAccessibilityAction('Sticker: Heart', 'duplicate');
 

@@ -5,7 +5,7 @@ import { drawCharacter, drawStroke } from '../../test/drawStroke';
 import { createTestApp } from '../../test/renderApp';
 import { renderCardMaker } from '../../test/renderCardMaker';
 
-// The progress bar and the cell list update on timers. Gestures need the real task queues.
+// The progress bar updates on timers. Gestures need the real task queues.
 jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'setImmediate', 'nextTick'] });
 
 async function renderWriteItOut(koreanText, { writtenCount = 0, app } = {}) {

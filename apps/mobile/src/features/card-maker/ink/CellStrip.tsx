@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Pressable, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { InkCells } from './cardInk';
@@ -20,29 +20,38 @@ interface Props {
 const CELL_MARGIN = 3;
 const CELL_SPACING = sizes.touchTarget + 2 * CELL_MARGIN;
 const STRIP_PADDING = spacing.lg - CELL_MARGIN;
+/**
+ * Only the cells this near the scroll position are mounted. FlatList is not used, because it
+ * reverses its offsets on a right-to-left phone, even inside a left-to-right view.
+ */
+const MOUNTED_CELL_RADIUS = 16;
+const SCROLL_THROTTLE_MS = 50;
 
 /** Every character of the letter, with the current one centred. A written cell shows its ink. */
 export function CellStrip({ characters, cells, position, onSelect }: Props): ReactNode {
   const { t } = useTranslation('ink');
-  const listRef = useRef<FlatList<LetterCharacter>>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  const [scrollPosition, setScrollPosition] = useState(position);
   const isMotionReduced = useReducedMotion();
   const [{ width }, handleLayout] = useLayoutSize({ width: 0, height: 0 });
 
   useEffect(() => {
-    const offset = Math.max(0, STRIP_PADDING + (position + 0.5) * CELL_SPACING - width / 2);
-    if (width > 0) listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
+    const x = Math.max(0, STRIP_PADDING + (position + 0.5) * CELL_SPACING - width / 2);
+    if (width > 0) scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
   }, [position, width, isMotionReduced]);
 
-  function renderCell({ index, text }: LetterCharacter, cellPosition: number): ReactElement {
+  function renderCell({ index, text }: LetterCharacter, cellPosition: number): ReactNode {
     const strokes = cells.get(index);
     return (
       <Pressable
+        key={index}
         role="radio"
         aria-label={t(strokes ? 'writtenCell' : 'unwrittenCell', { character: text })}
         aria-checked={cellPosition === position}
         onPress={() => onSelect(cellPosition)}
         style={({ pressed }) => [
           styles.cell,
+          { left: spacing.lg + cellPosition * CELL_SPACING },
           strokes && styles.written,
           cellPosition === position && styles.current,
           pressed && pressedStyle,
@@ -60,33 +69,39 @@ export function CellStrip({ characters, cells, position, onSelect }: Props): Rea
   }
 
   return (
-    <FlatList
-      ref={listRef}
+    <ScrollView
+      ref={scrollRef}
       horizontal
-      data={characters}
-      keyExtractor={({ index }) => String(index)}
-      renderItem={({ item, index }) => renderCell(item, index)}
-      getItemLayout={(_, index) => ({
-        index,
-        length: CELL_SPACING,
-        offset: STRIP_PADDING + index * CELL_SPACING,
-      })}
-      windowSize={3}
       showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={SCROLL_THROTTLE_MS}
+      onScroll={({ nativeEvent }) =>
+        setScrollPosition(Math.round(nativeEvent.contentOffset.x / CELL_SPACING))
+      }
       onLayout={handleLayout}
       style={[ltrStyle, styles.strip]}
-      contentContainerStyle={styles.cells}
-    />
+    >
+      <View
+        style={{
+          width: characters.length * CELL_SPACING + 2 * STRIP_PADDING,
+          height: sizes.touchTarget,
+        }}
+      >
+        {characters.map(
+          (character, cellPosition) =>
+            Math.abs(cellPosition - scrollPosition) <= MOUNTED_CELL_RADIUS &&
+            renderCell(character, cellPosition),
+        )}
+      </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  cells: { paddingHorizontal: STRIP_PADDING },
   cell: {
+    position: 'absolute',
     width: sizes.touchTarget,
     height: sizes.touchTarget,
-    marginHorizontal: CELL_MARGIN,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: sizes.radius,

@@ -5,7 +5,7 @@ import type { Point } from '../../../hangul';
 import type { CropRectangle } from '../../../services/photoPicker';
 import { fitSize } from '../design/formats';
 
-export const MAX_ZOOM = 5;
+const MAX_ZOOM = 5;
 export const CROP_CENTER: Point = { x: 0.5, y: 0.5 };
 
 /** Returns the largest centred rectangle of photo whose width ÷ height is aspectRatio. */

@@ -23,6 +23,22 @@ export const LINE_HEIGHT = 1.25;
 
 const SEARCH_STEP_COUNT = 10;
 
+/** Moves the last word of previousLine down, if it fits, so that lastLine is not a single word. */
+function balanceLastLine<Item>(
+  previousLine: Line<Item>,
+  lastLine: Line<Item>,
+  maxWidth: number,
+): void {
+  if (lastLine.words.length !== 1 || previousLine.words.length < 3) return;
+  const word = previousLine.words[previousLine.words.length - 1];
+  const width = word.width + lastLine.words[0].spaceWidth + lastLine.width;
+  if (width > maxWidth) return;
+  previousLine.words.pop();
+  previousLine.width -= word.spaceWidth + word.width;
+  lastLine.words.unshift(word);
+  lastLine.width = width;
+}
+
 /** Wraps between words. A word that is wider than maxWidth gets a line of its own. */
 export function breakLines<Item>(paragraphs: WordGroup<Item>[], maxWidth: number): Line<Item>[] {
   const lines: Line<Item>[] = [];
@@ -36,6 +52,8 @@ export function breakLines<Item>(paragraphs: WordGroup<Item>[], maxWidth: number
       line.width += line.words.length > 0 ? word.spaceWidth + word.width : word.width;
       line.words.push(word);
     }
+    const hasWrapped = line.words.length < words.length;
+    if (hasWrapped) balanceLastLine(lines[lines.length - 1], line, maxWidth);
     lines.push(line);
   }
   return lines;

@@ -78,6 +78,14 @@ it('wraps between words only', () => {
   expect(words).toEqual(content.letter.text.split(/\s+/));
 });
 
+it('leaves no single word on the last line of a wrapped sentence', () => {
+  const { lines } = layOutContent(
+    createContent(createBodyCard('좋은 음악 들려주셔서 항상 감사해요.')),
+  );
+
+  expect(lines.map(getLineText)).toEqual(['좋은 음악 들려주셔서', '항상 감사해요.']);
+});
+
 it("keeps the user's line breaks", () => {
   const { lines } = layOutContent(createContent(createBodyCard('사랑\n\n해요')));
 

@@ -5,6 +5,7 @@ import TextAlignEnd from 'lucide-react-native/icons/text-align-end';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { OptionStrip } from './OptionStrip';
 import { OptionTile } from './OptionTile';
@@ -15,7 +16,7 @@ import { Swatch, SWATCH_INSET } from './Swatch';
 import { TextStyleOptions } from './TextStyleOptions';
 import { usePanelMetrics } from './usePanelMetrics';
 import { Icon } from '../../../../components/Icon';
-import { sizes } from '../../../../theme';
+import { ltrStyle, sizes } from '../../../../theme';
 import { TEXT_ALIGNMENTS, TEXT_COLOR_IDS } from '../../design/cardDesign';
 import { getPaperColor, getTextColor } from '../../design/cardPalette';
 import { getTextSizeSteps } from '../../text/textSize';
@@ -90,7 +91,11 @@ export function TextPanel(props: PanelProps): ReactNode {
       {section === 'style' && <TextStyleOptions {...props} />}
       {section === 'color' && <OptionStrip>{renderColors()}</OptionStrip>}
       {section === 'size' && <OptionStrip>{renderSizes()}</OptionStrip>}
-      {section === 'alignment' && <OptionStrip>{renderAlignments()}</OptionStrip>}
+      {section === 'alignment' && (
+        <View style={[ltrStyle, { height: optionsHeight }]}>
+          <OptionStrip>{renderAlignments()}</OptionStrip>
+        </View>
+      )}
     </>
   );
 }
