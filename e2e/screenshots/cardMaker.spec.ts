@@ -22,8 +22,14 @@ const INK_DESIGN = { ...TEMPLATES.cake, textMode: 'ink' };
 const test = baseTest.extend<{
   clickControl(role: 'button' | 'radio' | 'tab', key: string): Promise<void>;
 }>({
+  // In some languages a header control has the same label, such as Back and Previous in German.
   clickControl: ({ page, t }, provide) =>
-    provide((role, key) => page.getByRole(role, { name: t(key), exact: true }).click()),
+    provide((role, key) =>
+      page
+        .getByRole(role, { name: t(key), exact: true })
+        .last()
+        .click(),
+    ),
 });
 
 async function openCardMaker(app: AppInstall, fields: Partial<SeedCard> = {}, seed: Seed = {}) {
