@@ -87,6 +87,7 @@ export default defineConfig<TestOptions>({
   },
   projects: [
     { name: 'flows', testIgnore: '**/screenshots/**' },
+    { name: 'bench', testDir: '../bench/app', timeout: 600_000 },
     createScreenshotProject('phone', PHONE_VIEWPORT),
     createScreenshotProject('small', SMALL_VIEWPORT),
     createScreenshotProject('tablet', TABLET_VIEWPORT),

@@ -38,3 +38,9 @@ export function createSolidPng(width: number, height: number, hexColor: string):
   image.data.fill(parseHexColor(`${hexColor}FF`));
   return PNG.sync.write(image);
 }
+
+export function cropImage(image: PNG, area: Record<'x' | 'y' | 'width' | 'height', number>): PNG {
+  const result = new PNG({ width: Math.round(area.width), height: Math.round(area.height) });
+  PNG.bitblt(image, result, area.x, area.y, result.width, result.height);
+  return result;
+}

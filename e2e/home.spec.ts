@@ -1,0 +1,28 @@
+import { createCard, expect, test } from './support';
+import { swipeRow } from './support/swipe';
+
+for (const language of ['en', 'ar'] as const) {
+  test.describe(language, () => {
+    test.use({ language });
+
+    test('a swipe deletes a card after confirmation', async ({ app, page, t }) => {
+      await app.open({ cards: [createCard({ title: 'Fan sign' })] });
+
+      await swipeRow(page.getByRole('button', { name: 'Fan sign' }), language);
+      await page.getByRole('button', { name: t('common:delete') }).click();
+      await app.restart();
+
+      await expect(page.getByText(t('home:empty'))).toBeVisible();
+    });
+  });
+}
+
+test('Settings changes the language at once', async ({ app, page }) => {
+  await app.open();
+
+  await page.getByRole('button', { name: 'Settings', exact: true }).click();
+  await page.getByRole('button', { name: 'App language' }).click();
+  await page.getByRole('radio', { name: 'Deutsch' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Einstellungen' })).toBeVisible();
+});
