@@ -23,6 +23,8 @@ export function loadResources(language: Language): Resources {
 
 /** Keeps the character order of a Hangul or Latin value inside a right-to-left sentence. */
 function isolateValue(value: string): string {
+  // Isolated numbers would swap around a separator, and turn 1/28 into 28/1.
+  if (!/\p{L}/u.test(value)) return value;
   return FIRST_STRONG_ISOLATE + value + POP_DIRECTIONAL_ISOLATE;
 }
 
