@@ -1,4 +1,4 @@
-/** Exports the production app, and fails if it or the server binary contains development code. */
+/** Exports the production app, and fails on development code in a release or an oversized bundle. */
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -12,6 +12,7 @@ const PLATFORMS = ['ios', 'android'] as const;
 const APP_ENTRY_PATH = 'apps/mobile/index.ts';
 const APP_DEV_PATTERN = /apps\/mobile\/(dev|test)\//;
 const BYTES_PER_MEGABYTE = 1_000_000;
+const MAX_BUNDLE_SIZE_MB = 6;
 
 function exportApp(): void {
   const cacheDirectory = mkdtempSync(path.join(tmpdir(), 'ttobak-export-'));
@@ -48,9 +49,14 @@ function checkAppBundle(platform: (typeof PLATFORMS)[number]): void {
     `The ${platform} bundle`,
     sources.filter((source) => APP_DEV_PATTERN.test(source)),
   );
-  const sizeMb = (statSync(bundlePath).size / BYTES_PER_MEGABYTE).toFixed(2);
+  const sizeMb = statSync(bundlePath).size / BYTES_PER_MEGABYTE;
+  if (sizeMb > MAX_BUNDLE_SIZE_MB) {
+    throw new Error(
+      `The ${platform} bundle is too large: sizeMb=${sizeMb} limit=${MAX_BUNDLE_SIZE_MB}`,
+    );
+  }
   console.log(
-    `${platform}: ${sizeMb} MB of Hermes bytecode, ${sources.length} modules, none from dev/`,
+    `${platform}: ${sizeMb.toFixed(2)} MB of Hermes bytecode, ${sources.length} modules, none from dev/`,
   );
 }
 
