@@ -7,13 +7,7 @@ import {
   fetchSignInCode,
   test,
 } from './support';
-import {
-  enterCode,
-  openSignedIn,
-  pressButton,
-  requestCode,
-  signIn,
-} from '../apps/mobile/test/e2eSignIn';
+import { enterCode, openSignedIn, pressButton, requestCode, signIn } from './support/signIn';
 
 test('check 11: deleting the account signs out, keeps the cards and frees the address', async ({
   app,

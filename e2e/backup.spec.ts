@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { createCard, createEmailAddress, expect, type SeedCard, test } from './support';
+import { openSignedIn } from './support/signIn';
 import { getDefaultDesign } from '../apps/mobile/src/features/card-maker/design/templates';
 import { getCardKey } from '../apps/mobile/src/features/cards/cardDocument';
 import { getPhotoFileName } from '../apps/mobile/src/features/cards/cardPhoto';
-import { openSignedIn } from '../apps/mobile/test/e2eSignIn';
 
 const PHOTO_SIDE = 200;
 

@@ -1,7 +1,7 @@
 import type { Page, Request } from '@playwright/test';
 
 import { API_URL, type AppInstall, expect, test } from './support';
-import { pressButton } from '../apps/mobile/test/e2eSignIn';
+import { pressButton } from './support/signIn';
 
 const EARLIER_DATE = '2020-05-01T12:00:00.000Z';
 

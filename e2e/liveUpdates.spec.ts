@@ -1,5 +1,5 @@
 import { consumeTranslations, createCard, createEmailAddress, expect, test } from './support';
-import { openSignedIn, pressButton } from '../apps/mobile/test/e2eSignIn';
+import { openSignedIn, pressButton } from './support/signIn';
 
 test('updates the translations left without a reload', async ({ app, page }) => {
   await consumeTranslations(app.installId, 1);

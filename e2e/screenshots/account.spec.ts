@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { enterCode, pressButton, requestCode, signIn } from '../../apps/mobile/test/e2eSignIn';
 import { API_URL, createCard, createEmailAddress, expect, test as baseTest } from '../support';
+import { enterCode, pressButton, requestCode, signIn } from '../support/signIn';
 
 const test = baseTest.extend<{ captureState: (name: string, textKey: string) => Promise<void> }>({
   /** Waits for the text of textKey, then writes the screenshot. */

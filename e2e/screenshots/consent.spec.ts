@@ -1,5 +1,5 @@
-import { pressButton } from '../../apps/mobile/test/e2eSignIn';
 import { expect, test } from '../support';
+import { pressButton } from '../support/signIn';
 
 test('consent settings and privacy', async ({ app, page, t, captureScreenshot }) => {
   await app.open();

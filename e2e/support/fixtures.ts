@@ -4,6 +4,7 @@ import path from 'node:path';
 import { AppInstall } from './AppInstall';
 import { BrowserErrorLog } from './BrowserErrorLog';
 import { OUTPUT_DIRECTORY } from './environment';
+import { findLayoutFaults } from './layoutFaults';
 import { saveStableScreenshot } from './screenshot';
 import { OFFLINE_ERROR_CODE } from './SimulatedNetwork';
 import { createI18n } from '../../apps/mobile/src/locales/i18n';
@@ -26,7 +27,7 @@ interface Fixtures {
   app: AppInstall;
   /** Returns another install, as on a second phone. */
   createInstall: () => Promise<AppInstall>;
-  /** Writes output/screenshots/<project>/<name>.png. */
+  /** Writes output/screenshots/<project>/<name>.png, and fails the test on a layout fault. */
   captureScreenshot: (name: string) => Promise<void>;
 }
 
@@ -72,10 +73,11 @@ export const test = baseTest.extend<TestOptions & Fixtures>({
   },
 
   captureScreenshot: ({ page }, provide, { project }) =>
-    provide((name) =>
-      saveStableScreenshot(
+    provide(async (name) => {
+      await saveStableScreenshot(
         page,
         path.join(OUTPUT_DIRECTORY, 'screenshots', project.name, `${name}.png`),
-      ),
-    ),
+      );
+      expect.soft(await page.evaluate(findLayoutFaults), `layout faults in ${name}`).toEqual([]);
+    }),
 });

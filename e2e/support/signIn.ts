@@ -1,12 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
-import {
-  type AppInstall,
-  fetchSignInCode,
-  type SeedCard,
-  type Translate,
-} from '../../../e2e/support';
-import type { ApiSchemas } from '../src/api/types';
+import { fetchSignInCode } from './api';
+import type { AppInstall } from './AppInstall';
+import type { Translate } from './fixtures';
+import type { SeedCard } from './seed';
+import type { ApiSchemas } from '../../apps/mobile/src/api/types';
 
 export function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
