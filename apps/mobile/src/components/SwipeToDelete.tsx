@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -10,7 +10,8 @@ import { colors, ltrStyle, sizes, spacing } from '../theme';
 interface Props {
   /** Called when the row is swiped open. The row closes when the promise settles. */
   onDelete(): Promise<void>;
-  children: ReactNode;
+  /** The row disables its press while isSwiped, so that the end of a swipe is not also a tap. */
+  children(isSwiped: boolean): ReactNode;
 }
 
 function renderDeleteMark(): ReactNode {
@@ -25,6 +26,7 @@ function renderDeleteMark(): ReactNode {
 export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
   const direction = useTextDirection();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
 
   async function deleteRow(): Promise<void> {
     await onDelete();
@@ -36,12 +38,14 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
       ref={swipeableRef}
       renderLeftActions={direction === 'rtl' ? renderDeleteMark : undefined}
       renderRightActions={direction === 'ltr' ? renderDeleteMark : undefined}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       onSwipeableWillOpen={deleteRow}
       // Swipeable measures its actions from the left edge.
       containerStyle={[styles.container, ltrStyle]}
       childrenContainerStyle={{ direction }}
     >
-      {children}
+      {children(isSwiped)}
     </Swipeable>
   );
 }

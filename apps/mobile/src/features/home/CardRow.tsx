@@ -42,19 +42,22 @@ export const CardRow = memo(function CardRow({ cardId }: { cardId: string }): Re
   return (
     <>
       <SwipeToDelete onDelete={confirmDeletion}>
-        <Pressable
-          role="button"
-          accessibilityActions={[
-            { name: 'options', label: t('options') },
-            { name: 'delete', label: t('common:delete') },
-          ]}
-          onAccessibilityAction={handleAccessibilityAction}
-          onPress={() => openStep(card.reachedStep)}
-          onLongPress={() => setIsOptionsSheetOpen(true)}
-          style={({ pressed }) => [panelStyle, pressed && styles.pressed]}
-        >
-          <CardSummary card={card} />
-        </Pressable>
+        {(isSwiped) => (
+          <Pressable
+            disabled={isSwiped}
+            role="button"
+            accessibilityActions={[
+              { name: 'options', label: t('options') },
+              { name: 'delete', label: t('common:delete') },
+            ]}
+            onAccessibilityAction={handleAccessibilityAction}
+            onPress={() => openStep(card.reachedStep)}
+            onLongPress={() => setIsOptionsSheetOpen(true)}
+            style={({ pressed }) => [panelStyle, pressed && styles.pressed]}
+          >
+            <CardSummary card={card} />
+          </Pressable>
+        )}
       </SwipeToDelete>
       {isOptionsSheetOpen && (
         <CardOptionsSheet card={card} onClose={() => setIsOptionsSheetOpen(false)} />
