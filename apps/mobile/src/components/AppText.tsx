@@ -40,6 +40,7 @@ export function AppText({
     <Text
       accessibilityLanguage={textLanguage}
       maxFontSizeMultiplier={2}
+      lineBreakStrategyIOS="hangul-word"
       {...textProps}
       style={[
         typography[variant],

@@ -7,12 +7,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconLine } from '../components/IconLine';
+import { MascotIntroduction } from '../components/MascotIntroduction';
 import { Notice } from '../components/Notice';
 import { Panel } from '../components/Panel';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { TextButton } from '../components/TextButton';
-import { MascotIntroduction } from '../features/account/MascotIntroduction';
 import { ConsentSwitch } from '../features/analytics/ConsentSwitch';
 import { useSettingsStore } from '../features/settings/settingsStore';
 import { formatDateTime } from '../locales/dates';

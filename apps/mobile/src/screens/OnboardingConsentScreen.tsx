@@ -4,19 +4,17 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
 import { IconLine } from '../components/IconLine';
+import { MascotIntroduction } from '../components/MascotIntroduction';
 import { Panel } from '../components/Panel';
-import { Mascot } from '../components/pixel/Mascot';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { TextButton } from '../components/TextButton';
 import { useSettingsStore } from '../features/settings/settingsStore';
-import { spacing } from '../theme';
 
 export function OnboardingConsentScreen(): ReactNode {
   const { t } = useTranslation(['onboarding', 'settings']);
@@ -42,15 +40,12 @@ export function OnboardingConsentScreen(): ReactNode {
         </ButtonRow>
       }
     >
-      <View style={styles.introduction}>
-        <Mascot width={130} />
-        <AppText role="heading" variant="display" isCentered>
-          {t('consentTitle')}
-        </AppText>
-        <AppText color="textMuted" isCentered>
-          {t('consentMessage')}
-        </AppText>
-      </View>
+      <MascotIntroduction
+        pose="standing"
+        stickerIds={['star', 'heart']}
+        title={t('consentTitle')}
+        message={t('consentMessage')}
+      />
       <Panel>
         <IconLine icon={ChartColumn} tone="info" text={t('consentShared')} />
         <IconLine icon={EyeOff} tone="success" text={t('consentNeverShared')} />
@@ -63,5 +58,4 @@ export function OnboardingConsentScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
-  introduction: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
 });

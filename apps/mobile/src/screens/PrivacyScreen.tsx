@@ -7,9 +7,9 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MascotIntroduction } from '../components/MascotIntroduction';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
-import { MascotIntroduction } from '../features/account/MascotIntroduction';
 import { PrivacyTopic } from '../features/analytics/PrivacyTopic';
 
 /** The server's retention periods, which docs/privacy.md lists. */

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CodeField } from './CodeField';
-import { MascotIntroduction } from './MascotIntroduction';
 import { ResendButton } from './ResendButton';
 import { CODE_LENGTH } from './signInInput';
 import { SignInLayout } from './SignInLayout';
 import { type CodeDelivery, useAccountActions } from './useAccountActions';
 import { useAccountRequest } from './useAccountRequest';
 import { Button } from '../../components/Button';
+import { MascotIntroduction } from '../../components/MascotIntroduction';
 import { Notice } from '../../components/Notice';
 import { TextButton } from '../../components/TextButton';
 import { useToast } from '../../components/ToastProvider';

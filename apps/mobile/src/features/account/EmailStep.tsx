@@ -7,7 +7,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MascotIntroduction } from './MascotIntroduction';
 import { useSessionStore } from './sessionStore';
 import { parseEmailAddress } from './signInInput';
 import { SignInLayout } from './SignInLayout';
@@ -16,6 +15,7 @@ import { useAccountRequest } from './useAccountRequest';
 import { ApiError } from '../../api/apiError';
 import { Button } from '../../components/Button';
 import { IconLine } from '../../components/IconLine';
+import { MascotIntroduction } from '../../components/MascotIntroduction';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { TextButton } from '../../components/TextButton';

@@ -15,11 +15,12 @@ import type { Language } from '../../locales/languages';
 import type { Card } from '../cards/card';
 import { type CardSnapshot, cardSnapshotSchema } from '../cards/cardDocument';
 import { getSnapshotPhotoId } from '../cards/cardPhoto';
+import { getCardTitle } from '../cards/cardTitle';
 
-function getCopyTitle({ title, recipient, occasion }: Card, language: Language): string {
-  const t = createI18n(language).getFixedT(null, ['backup', 'cards']);
-  const name = title.trim() || recipient.trim() || t(`cards:titles.${occasion}`);
-  return t('copyTitle', { title: name });
+function getCopyTitle(card: Card, language: Language): string {
+  const i18n = createI18n(language);
+  const title = getCardTitle(card, i18n.getFixedT(null, 'cards'));
+  return i18n.t('backup:copyTitle', { title });
 }
 
 function serializeSnapshot(snapshot: CardSnapshot): string {

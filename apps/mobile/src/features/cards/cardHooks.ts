@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import type { Card } from './card';
 import type { CardDocumentType } from './cardDocument';
 import type { CardRepository } from './cardRepository';
+import { getCardTitle, type TitleFields } from './cardTitle';
 import { createRequiredContext } from '../../services/context';
 
 export const [CardRepositoryContext, useCardRepository] =
@@ -33,10 +34,6 @@ export function useCardDocument<Value>(
   return value as Value | null | undefined;
 }
 
-export function useCardTitle(card: Pick<Card, 'title' | 'occasion' | 'recipient'>): string {
-  const { t } = useTranslation('cards');
-  const recipient = card.recipient.trim();
-  if (card.title.trim() !== '') return card.title.trim();
-  if (recipient === '') return t(`titles.${card.occasion}`);
-  return t(`titlesWithRecipient.${card.occasion}`, { recipient });
+export function useCardTitle(card: TitleFields): string {
+  return getCardTitle(card, useTranslation('cards').t);
 }

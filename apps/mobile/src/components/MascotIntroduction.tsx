@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Mascot, type MascotPose } from '../../components/pixel/Mascot';
-import { Sticker } from '../../components/stickers/Sticker';
-import type { StickerId } from '../../components/stickers/stickerCatalog';
-import { ltrStyle, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { ltrStyle, spacing } from '../theme';
+import { Mascot, type MascotPose } from './pixel/Mascot';
+import { Sticker } from './stickers/Sticker';
+import type { StickerId } from './stickers/stickerCatalog';
 
 /** Below this window height, a smaller illustration leaves room for the screen's controls. */
 const MIN_REGULAR_WINDOW_HEIGHT = 700;
@@ -27,7 +27,7 @@ export function MascotIntroduction({ pose, stickerIds, title, message }: Props):
         <View style={styles.leftSticker}>
           <Sticker stickerId={stickerIds[0]} size={55 * scale} />
         </View>
-        <Mascot pose={pose} width={130 * scale} />
+        <Mascot pose={pose} width={143 * scale} />
         <View style={styles.rightStickers}>
           <Sticker stickerId="sparkle" size={35 * scale} />
           <Sticker stickerId={stickerIds[1]} size={45 * scale} />
