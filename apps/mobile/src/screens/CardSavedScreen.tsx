@@ -1,5 +1,4 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -41,7 +40,6 @@ export function CardSavedScreen({ route }: StaticScreenProps<{ cardId: string }>
           <ButtonRow>
             <Button
               variant="secondary"
-              icon={Share}
               label={t('common:share')}
               isBusy={activeMethod !== null}
               onPress={() => deliverCard('share')}

@@ -2,6 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { type DeliveryMethod, useCardDelivery } from './useCardDelivery';
 import { Button } from '../../../components/Button';
@@ -20,9 +21,13 @@ const BUTTONS = [
   { method: 'save', icon: Download, variant: 'primary' },
 ] as const;
 
+/** In a narrower window, icons beside long labels would stack the buttons and shrink the card. */
+const MIN_WINDOW_WIDTH_FOR_ICONS = 360;
+
 /** Share and Save. In ink mode, both ask first if a character is still unwritten. */
 export function DeliveryButtons({ cardId, content: { letter, inkCells } }: Props): ReactNode {
   const { t } = useTranslation(['cardMaker', 'common']);
+  const hasIcons = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICONS;
   const requestConfirmation = useConfirmation();
   const { exportView, activeMethod, deliverCard } = useCardDelivery(cardId);
 
@@ -46,7 +51,7 @@ export function DeliveryButtons({ cardId, content: { letter, inkCells } }: Props
           <Button
             key={method}
             variant={variant}
-            icon={icon}
+            icon={hasIcons ? icon : undefined}
             label={t(`common:${method}`)}
             isBusy={activeMethod === method}
             disabled={activeMethod !== null && activeMethod !== method}
