@@ -42,7 +42,7 @@ export function RootStack(): ReactNode {
 
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
       screenLayout={({ children, navigation }) => (
         <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
           {children}
