@@ -68,6 +68,7 @@ it('neither remounts nor rewrites the input during typing', async () => {
 
 it.each([
   ['only whitespace', ' \n', false],
+  ['only invisible characters', '\u200b\u200f', false],
   ['500 emoji', '💜'.repeat(500), true],
   ['501 characters', 'a'.repeat(501), false],
 ])('enables Translate for 1 to 500 characters: %s', async (_name, sourceText, isEnabled) => {

@@ -7,6 +7,9 @@ describe('parseEmailAddress', () => {
     '\u200Ffan@example.com\u200E\n',
     'Mia <fan@example.com>',
     'mailto:fan@example.com',
+    'fan @example. com',
+    'fan@example.com. ',
+    'fan@example.com,',
   ])('normalizes %j', (text) => {
     expect(parseEmailAddress(text)).toBe('fan@example.com');
   });

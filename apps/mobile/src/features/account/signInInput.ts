@@ -3,6 +3,9 @@ export const CODE_LENGTH = 6;
 /** Zero-width characters and direction marks, which copying from a message can add. */
 const INVISIBLE_CHARACTERS = /[\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 const EMAIL_ADDRESS = /^[^\s@,<>]+@[^\s@,<>.]+(\.[^\s@,<>.]+)+$/;
+/** A keyboard adds a space after a suggested word, and turns two spaces into a full stop. */
+const SPACED_SEPARATOR = / ?([@.]) ?/g;
+const TRAILING_PUNCTUATION = /[.,;]$/;
 const DIGIT_SEPARATORS = /[ \u2010-\u2015-]/g;
 /** The code points of zero in Arabic-Indic, Persian, Devanagari, Bengali and Thai digits. */
 const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50];
@@ -18,7 +21,9 @@ export function parseEmailAddress(text: string): string | null {
     .toLowerCase()
     .replace(/^.*<(.+)>$/, '$1')
     .replace(/^mailto:/, '')
-    .replace(/。/g, '.');
+    .replace(/。/g, '.')
+    .replace(SPACED_SEPARATOR, '$1')
+    .replace(TRAILING_PUNCTUATION, '');
   return EMAIL_ADDRESS.test(address) ? address : null;
 }
 

@@ -1,5 +1,6 @@
-/** Control characters other than whitespace, zero-width spaces and direction marks. */
-const INVISIBLE_CHARACTERS = /(?!\s)\p{Cc}|[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/gu;
+/** Control characters other than whitespace, zero-width characters and direction marks. */
+const INVISIBLE_CHARACTERS =
+  /(?!\s)\p{Cc}|[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/gu;
 
 /** Returns the non-blank lines of typed or pasted text, in NFC and with single spaces. */
 export function splitKoreanLines(text: string): string[] {

@@ -14,11 +14,14 @@ export const sourceMessageSchema = cardSchema.pick({
 
 export type SourceMessage = z.infer<typeof sourceMessageSchema>;
 
-export const MAX_FIELD_LENGTHS = {
+const MAX_FIELD_LENGTHS = {
   sourceText: MAX_SOURCE_TEXT_LENGTH,
   recipient: MAX_NAME_LENGTH,
   senderName: MAX_NAME_LENGTH,
 } as const;
+
+/** Any character but whitespace, controls, and format characters such as zero-width spaces. */
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}]/u;
 
 export type TextFieldName = keyof typeof MAX_FIELD_LENGTHS;
 
@@ -42,7 +45,7 @@ export function hasValidNames(card: Card): boolean {
 
 export function isTranslatable(card: Card): boolean {
   return (
-    getFieldLength(card, 'sourceText') > 0 &&
+    VISIBLE_CHARACTER.test(card.sourceText) &&
     getExcessLength(card, 'sourceText') === 0 &&
     hasValidNames(card)
   );
