@@ -1,4 +1,23 @@
+import type { Page } from '@playwright/test';
+
 import { expect, test } from './support';
+
+/** Shows each candidate as an input method does, with an autosave after it, and commits the last. */
+async function composeText(page: Page, candidates: string[]) {
+  const session = await page.context().newCDPSession(page);
+  for (const text of candidates) {
+    await session.send('Input.imeSetComposition', {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
+    await page.waitForFunction(
+      (savedText) => Object.values(localStorage).some((record) => record.includes(savedText)),
+      text,
+    );
+  }
+  await session.send('Input.insertText', { text: candidates[candidates.length - 1] });
+}
 
 test('saves a draft on a fresh install with no network (acceptance check 1)', async ({
   app,
@@ -43,4 +62,37 @@ test('gives the Korean of phrase ideas with no network', async ({ app, page }) =
   await page.getByRole('button', { name: 'Use the ready Korean (free)' }).click();
 
   await expect(page.getByLabel('맛있는 음식 많이 드세요!', { exact: true })).toBeVisible();
+});
+
+// An interrupted composition leaves its earlier candidates in the field.
+for (const { label, candidates, expectedText } of [
+  { label: 'To', candidates: ['ㅎ', '하', '한'], expectedText: '한' },
+  { label: 'Your message', candidates: ['s', 'す', 'すk', 'すき', '好き'], expectedText: '好き' },
+  { label: 'From (optional)', candidates: ['xiao', "xiao'mei", '小美'], expectedText: '小美' },
+]) {
+  test(`autosave does not interrupt a composition in "${label}"`, async ({ app, page }) => {
+    await app.open();
+    await page.getByRole('button', { name: 'New card' }).click();
+    const field = page.getByLabel(label, { exact: true });
+    await field.focus();
+
+    await composeText(page, candidates);
+
+    await expect(field).toHaveValue(expectedText);
+  });
+}
+
+test('the counter does not interrupt a composition that crosses the limit', async ({
+  app,
+  page,
+}) => {
+  const typedText = 'あ'.repeat(498);
+  await app.open();
+  await page.getByRole('button', { name: 'New card' }).click();
+  await page.getByLabel('Your message').fill(typedText);
+
+  await composeText(page, ['おん', 'おんが', 'おんがく', '音楽']);
+
+  await expect(page.getByLabel('Your message')).toHaveValue(`${typedText}音楽`);
+  await expect(page.getByText('500 / 500')).toBeVisible();
 });
