@@ -26,3 +26,15 @@ test('Settings changes the language at once', async ({ app, page }) => {
 
   await expect(page.getByRole('heading', { name: 'Einstellungen' })).toBeVisible();
 });
+
+test('the options sheet deletes a card after confirmation', async ({ app, page }) => {
+  await app.open({ cards: [createCard({ title: 'Fan sign' })] });
+
+  await page.getByRole('button', { name: 'Card options' }).click();
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await page.getByRole('heading', { name: 'Delete this card?' }).waitFor();
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await app.restart();
+
+  await expect(page.getByText('No cards yet. Start your first message.')).toBeVisible();
+});

@@ -59,15 +59,59 @@ it('keeps a card when the deletion is cancelled', async () => {
   expect(screen.getByText('Birthday card')).toBeOnTheScreen();
 });
 
-it('renames a card from its options', async () => {
+it("opens a card's options on a long press", async () => {
   const app = await createTestApp();
   addCard(app);
   const { user } = await renderApp(app);
 
   await user.longPress(screen.getByText('Birthday card'));
-  await user.type(screen.getByLabelText('Card name'), 'Fan sign', { submitEditing: true });
 
-  expect(screen.getByText('Fan sign')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Card options' })).toBeOnTheScreen();
+});
+
+describe('the options sheet', () => {
+  async function openOptions() {
+    const app = await createTestApp();
+    addCard(app);
+    const { user } = await renderApp(app);
+    await user.press(screen.getByRole('button', { name: 'Card options' }));
+    return user;
+  }
+
+  it('renames the card', async () => {
+    const user = await openOptions();
+
+    await user.type(screen.getByLabelText('Card name'), 'Fan sign', { submitEditing: true });
+
+    expect(screen.getByText('Fan sign')).toBeOnTheScreen();
+  });
+
+  it('refuses a name of more than 80 characters', async () => {
+    const user = await openOptions();
+
+    await user.paste(screen.getByLabelText('Card name'), 'a'.repeat(82));
+
+    expect(screen.getByText('2 characters too long')).toBeOnTheScreen();
+    expect(screen.getByText('Birthday card')).toBeOnTheScreen();
+  });
+
+  it('deletes the card after confirmation', async () => {
+    const user = await openOptions();
+
+    await user.press(screen.getByRole('button', { name: 'Delete' }));
+    await user.press(screen.getByRole('button', { name: 'Delete' }));
+
+    expect(screen.getByText('No cards yet. Start your first message.')).toBeOnTheScreen();
+  });
+
+  it('keeps the card when the deletion is cancelled', async () => {
+    const user = await openOptions();
+
+    await user.press(screen.getByRole('button', { name: 'Delete' }));
+    await user.press(screen.getByRole('button', { name: 'Cancel' }));
+
+    expect(screen.getByText('Birthday card')).toBeOnTheScreen();
+  });
 });
 
 describe('with one corrupt card record', () => {

@@ -1,29 +1,62 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardNameField } from './CardNameField';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ListPanel } from '../../components/ListPanel';
+import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { Card } from '../cards/card';
-import { useCardRepository, useCardTitle } from '../cards/cardHooks';
+import { useCardTitle } from '../cards/cardHooks';
 import { PaperOptions } from '../worksheet/PaperOptions';
 
-export function CardOptionsSheet({ card, onClose }: { card: Card; onClose(): void }): ReactNode {
-  const { t } = useTranslation('home');
-  const cards = useCardRepository();
-  const derivedTitle = useCardTitle({ ...card, title: '' });
-  const [initialTitle] = useState(card.title);
+interface Props {
+  card: Card;
+  /** Called after a confirmation inside the sheet, because iOS presents one modal at a time. */
+  onDelete(): void;
+  onClose(): void;
+}
+
+export function CardOptionsSheet({ card, onDelete, onClose }: Props): ReactNode {
+  const { t } = useTranslation(['home', 'common']);
+  const title = useCardTitle(card);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  useAnnouncement(isConfirmingDeletion ? t('deleteTitle') : undefined);
+
+  if (isConfirmingDeletion) {
+    // Cancel takes the position of the Delete row, so that a double tap deletes nothing.
+    const footer = (
+      <>
+        <Button variant="destructive" label={t('common:delete')} onPress={onDelete} />
+        <Button
+          variant="secondary"
+          label={t('common:cancel')}
+          onPress={() => setIsConfirmingDeletion(false)}
+        />
+      </>
+    );
+    return (
+      <Sheet title={t('deleteTitle')} footer={footer} onClose={onClose}>
+        <AppText color="textMuted">{t('deleteMessage', { title })}</AppText>
+      </Sheet>
+    );
+  }
 
   return (
     <Sheet title={t('options')} onClose={onClose}>
-      <TextField
-        label={t('cardName')}
-        placeholder={derivedTitle}
-        defaultValue={initialTitle}
-        returnKeyType="done"
-        onChangeText={(title) => cards.updateCard(card.id, { title })}
-        onSubmitEditing={onClose}
-      />
+      <CardNameField card={card} onSubmit={onClose} />
       {card.koreanText !== '' && <PaperOptions cardId={card.id} onOpen={onClose} />}
+      <ListPanel>
+        <ListRow
+          icon={Trash}
+          color="error"
+          title={t('common:delete')}
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
+      </ListPanel>
     </Sheet>
   );
 }
