@@ -106,13 +106,20 @@ describe('sign-out', () => {
     expect(headers.get('Authorization')).toBe('Bearer fan');
   });
 
-  it('removes the token and keeps the cards, also offline', async () => {
+  it('removes the token, also offline', async () => {
     const { first } = await createSyncedPhones();
     first.services.network.setOnline(false);
 
     await signOut(first);
 
     expect(first.services.secureStorage.items.size).toBe(0);
+  });
+
+  it('keeps the cards', async () => {
+    const { first } = await createSyncedPhones();
+
+    await signOut(first);
+
     expect(getSourceTexts(first)).toEqual(['Original']);
   });
 });
@@ -126,12 +133,17 @@ describe('account deletion', () => {
     return { app, user };
   }
 
-  it('lists the kept purchase records and the need to cancel a subscription', async () => {
+  it('lists the kept purchase records', async () => {
     await openConfirmation();
 
     expect(
       screen.getByText(/Purchase records of 7-day passes and subscriptions/),
     ).toBeOnTheScreen();
+  });
+
+  it('says that a subscription must be cancelled in the store', async () => {
+    await openConfirmation();
+
     expect(screen.getByText(/Cancel it in the App Store or Google Play/)).toBeOnTheScreen();
   });
 

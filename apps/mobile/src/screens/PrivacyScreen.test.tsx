@@ -4,10 +4,15 @@ import { App } from '../../App';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createTestApp, flushPromises, renderApp } from '../../test/renderApp';
 
-it('says that messages go to a translation service, and how long the result is kept', async () => {
+it('says that messages go to a translation service', async () => {
   await renderApp(await createTestApp(), 'Privacy');
 
   expect(screen.getByText(/go through our server to a translation service/)).toBeOnTheScreen();
+});
+
+it('says how long a translation is kept', async () => {
+  await renderApp(await createTestApp(), 'Privacy');
+
   expect(screen.getByText('Kept for 24 hours')).toBeOnTheScreen();
 });
 

@@ -40,12 +40,19 @@ it('sends nothing while offline', async () => {
   expect(server.getTranslateRequests()).toHaveLength(0);
 });
 
-it('marks and tone-checks the plain translation offered after an AI failure', async () => {
+it('marks the plain translation offered after an AI failure', async () => {
   await renderFailure({ code: 'engine_failed' });
 
   await pressControl('Try a literal translation');
 
   expect(screen.getByText('Literal, check tone')).toBeOnTheScreen();
+});
+
+it('checks the tone of a plain translation', async () => {
+  await renderFailure({ code: 'engine_failed' });
+
+  await pressControl('Try a literal translation');
+
   expect(screen.getByText(/당신의 means “you”/)).toBeOnTheScreen();
 });
 

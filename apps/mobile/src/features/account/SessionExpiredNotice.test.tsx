@@ -13,10 +13,15 @@ async function renderExpiredSession() {
   return { app, ...(await renderApp(app)) };
 }
 
-it('shows a notice and keeps the cards when the session has expired', async () => {
+it('shows a notice when the session has expired', async () => {
   await renderExpiredSession();
 
   expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+});
+
+it('keeps the cards when the session has expired', async () => {
+  await renderExpiredSession();
+
   expect(screen.getByText('For Haneul')).toBeOnTheScreen();
 });
 
