@@ -39,7 +39,7 @@ export function AppText({
   return (
     <Text
       accessibilityLanguage={textLanguage}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={variant === 'display' ? 1.5 : 2}
       lineBreakStrategyIOS="hangul-word"
       {...textProps}
       style={[

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
@@ -19,7 +19,9 @@ export function CrashView({ onRetry, onBack }: Props): ReactNode {
   return (
     <SafeAreaView style={styles.screen}>
       <View style={styles.column}>
-        <StateView pose="puzzled" title={t('crash.title')} message={t('crash.message')} />
+        <ScrollView contentContainerStyle={styles.content}>
+          <StateView pose="puzzled" title={t('crash.title')} message={t('crash.message')} />
+        </ScrollView>
         {onBack && <Button variant="secondary" label={t('back')} onPress={onBack} />}
         <Button label={t('retry')} onPress={onRetry} />
       </View>
@@ -36,4 +38,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
+  content: { flexGrow: 1 },
 });

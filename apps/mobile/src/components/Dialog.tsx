@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Overlay } from './Overlay';
 import { Panel } from './Panel';
+import { ScrollDividers } from './ScrollDividers';
 import { spacing } from '../theme';
 
 export interface DialogOptions {
@@ -35,12 +36,18 @@ export function Dialog({
   return (
     <Overlay onClose={() => onResult(false)} style={styles.overlay}>
       <Panel role="alertdialog" onAccessibilityEscape={() => onResult(false)} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.text}>
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          <AppText color="textMuted">{message}</AppText>
-        </ScrollView>
+        <View style={styles.content}>
+          <ScrollDividers hasFooter>
+            {(scrollProps) => (
+              <ScrollView {...scrollProps} contentContainerStyle={styles.text}>
+                <AppText role="heading" variant="title">
+                  {title}
+                </AppText>
+                <AppText color="textMuted">{message}</AppText>
+              </ScrollView>
+            )}
+          </ScrollDividers>
+        </View>
         <ButtonRow>
           <Button
             variant="secondary"
@@ -66,5 +73,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xxl,
   },
   dialog: { flexShrink: 1, width: '100%', maxWidth: 400, gap: spacing.lg },
+  content: { flexShrink: 1 },
   text: { gap: spacing.sm },
 });

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { useIsWindowShort } from './useIsWindowShort';
 import { ltrStyle, spacing } from '../theme';
 import { Mascot, type MascotPose } from './pixel/Mascot';
 import { Sticker } from './stickers/Sticker';
 import type { StickerId } from './stickers/stickerCatalog';
-
-/** Below this window height, a smaller illustration leaves room for the screen's controls. */
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 interface Props {
   pose: MascotPose;
@@ -19,7 +17,8 @@ interface Props {
 
 /** The mascot between stickers, above a headline. */
 export function MascotIntroduction({ pose, stickerIds, title, message }: Props): ReactNode {
-  const scale = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT ? 0.6 : 1;
+  const isWindowShort = useIsWindowShort();
+  const scale = isWindowShort ? 0.6 : 1;
 
   return (
     <View style={styles.introduction}>
@@ -36,7 +35,7 @@ export function MascotIntroduction({ pose, stickerIds, title, message }: Props):
       <AppText role="heading" variant="display" isCentered>
         {title}
       </AppText>
-      <AppText color="textMuted" isCentered>
+      <AppText variant={isWindowShort ? 'caption' : 'body'} color="textMuted" isCentered>
         {message}
       </AppText>
     </View>

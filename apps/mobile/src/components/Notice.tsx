@@ -12,12 +12,21 @@ import { TextButton } from './TextButton';
 import { useAnnouncement } from './useAnnouncement';
 import { colors, sizes, spacing, type Tone, tones } from '../theme';
 
+interface NoticeAction {
+  label: string;
+  onPress(): void;
+}
+
 interface Props {
   tone: Tone;
   message: string;
   /** Replaces the tone's icon. */
   icon?: LucideIcon;
-  action?: { label: string; onPress(): void };
+  action?: NoticeAction;
+  /** Shown before action, with less emphasis. */
+  dismissAction?: NoticeAction;
+  /** Limits the text size of a notice that does not scroll, so that it cannot fill the screen. */
+  isPinned?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,6 +44,8 @@ export function Notice({
   message,
   icon = TONE_ICONS[tone],
   action,
+  dismissAction,
+  isPinned = false,
   style,
 }: Props): ReactNode {
   const { text, surface } = tones[tone];
@@ -42,25 +53,38 @@ export function Notice({
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[surface] }, style]}>
-      <Icon icon={icon} color={text} size={20} />
-      <AppText variant="caption" color={text} style={styles.message}>
-        {message}
-      </AppText>
+      <View style={styles.content}>
+        <Icon icon={icon} color={text} size={20} />
+        <AppText
+          variant="caption"
+          color={text}
+          maxFontSizeMultiplier={isPinned ? 1.3 : 2}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+      </View>
       {action && (
-        <TextButton {...action} color={text} variant="captionStrong" style={styles.action} />
+        <View style={styles.actions}>
+          {dismissAction && <TextButton {...dismissAction} color={text} variant="caption" />}
+          <TextButton {...action} color="text" variant="captionStrong" />
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
+  notice: { borderRadius: sizes.radius },
+  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  message: { flex: 1 },
+  actions: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: sizes.radius,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.xl,
+    // The buttons' touch targets provide the space under the message.
+    marginTop: -spacing.lg,
+    paddingHorizontal: spacing.lg,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
-  action: { maxWidth: '40%' },
 });

@@ -41,7 +41,7 @@ export function Overlay({ onClose, style, children }: Props): ReactNode {
     >
       <GestureHandlerRootView style={styles.root}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View style={[styles.fill, style, { direction, paddingTop: insets.top + spacing.xl }]}>
+          <View style={[styles.fill, style, { direction, paddingTop: insets.top + spacing.md }]}>
             <Pressable
               aria-hidden
               accessible={false}

@@ -16,6 +16,7 @@ export function SaveFailureNotice(): ReactNode {
   return (
     <Notice
       tone="error"
+      isPinned
       message={t('saveFailed')}
       action={{ label: t('retry'), onPress: flushWrites }}
       style={styles.notice}

@@ -9,7 +9,9 @@ import {
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { Footer } from './Footer';
 import { SaveFailureNotice } from './SaveFailureNotice';
+import { ScrollDividers } from './ScrollDividers';
 import { colors, sizes, spacing } from '../theme';
 
 interface Props {
@@ -37,17 +39,22 @@ export function Screen({
         {header}
         <SaveFailureNotice />
         {isScrollable ? (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, styles.scrollContent, contentStyle]}
-          >
-            {children}
-          </ScrollView>
+          <ScrollDividers hasFooter={Boolean(footer)}>
+            {(scrollProps) => (
+              <ScrollView
+                {...scrollProps}
+                ref={scrollRef}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.content, styles.scrollContent, contentStyle]}
+              >
+                {children}
+              </ScrollView>
+            )}
+          </ScrollDividers>
         ) : (
           <View style={[styles.content, styles.fixedContent, contentStyle]}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <Footer>{footer}</Footer>}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -59,10 +66,4 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
   fixedContent: { flex: 1 },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-  },
 });

@@ -5,8 +5,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { ScrollDividers } from './ScrollDividers';
 import { colors, sizes, spacing } from '../theme';
 
 interface Props {
@@ -36,15 +38,23 @@ export function Sheet({
         style={[styles.sheet, isFullHeight && styles.fullHeight, { paddingBottom: insets.bottom }]}
       >
         <View style={styles.header}>
-          <AppText role="heading" variant="title" style={styles.title}>
+          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3} style={styles.title}>
             {title}
           </AppText>
           <IconButton icon={X} label={t('close')} onPress={onClose} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        <ScrollDividers hasFooter={Boolean(footer)}>
+          {(scrollProps) => (
+            <ScrollView
+              {...scrollProps}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+        </ScrollDividers>
+        {footer && <Footer>{footer}</Footer>}
       </View>
     </Overlay>
   );
@@ -65,12 +75,6 @@ const styles = StyleSheet.create({
   },
   fullHeight: { flexGrow: 1 },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
-  title: { flex: 1, paddingHorizontal: spacing.md },
+  title: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-  },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { useIsWindowShort } from './useIsWindowShort';
 import { spacing } from '../theme';
 import { Mascot, type MascotPose } from './pixel/Mascot';
 
@@ -14,10 +15,12 @@ interface Props {
 
 /** Fills the free space with an empty, loading, error or success state. */
 export function StateView({ pose, title, message, children }: Props): ReactNode {
+  const mascotWidth = useIsWindowShort() ? 104 : 130;
+
   return (
     <View style={styles.state}>
       <View style={styles.mascot}>
-        <Mascot pose={pose} width={130} />
+        <Mascot pose={pose} width={mascotWidth} />
       </View>
       <AppText role="heading" variant="title" isCentered>
         {title}

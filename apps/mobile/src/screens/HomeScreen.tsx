@@ -6,6 +6,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/Button';
 import { Screen } from '../components/Screen';
+import { ScrollDividers } from '../components/ScrollDividers';
 import { StateView } from '../components/StateView';
 import { useTrackEvent } from '../features/analytics/analyticsStore';
 import { useCardIds, useCardRepository } from '../features/cards/cardHooks';
@@ -39,30 +40,35 @@ export function HomeScreen(): ReactNode {
       isScrollable={false}
       contentStyle={styles.content}
     >
-      <FlatList
-        data={cardIds}
-        keyExtractor={(cardId) => cardId}
-        renderItem={({ item }) => (
-          <View style={styles.row}>
-            <CardRow cardId={item} />
-          </View>
+      <ScrollDividers hasFooter>
+        {(scrollProps) => (
+          <FlatList
+            {...scrollProps}
+            data={cardIds}
+            keyExtractor={(cardId) => cardId}
+            renderItem={({ item }) => (
+              <View style={styles.row}>
+                <CardRow cardId={item} />
+              </View>
+            )}
+            ListHeaderComponent={HomeSummary}
+            ListEmptyComponent={
+              <StateView pose="standing" title={t('emptyTitle')} message={t('empty')} />
+            }
+            initialNumToRender={6}
+            maxToRenderPerBatch={4}
+            windowSize={5}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.list}
+          />
         )}
-        ListHeaderComponent={HomeSummary}
-        ListEmptyComponent={
-          <StateView pose="standing" title={t('emptyTitle')} message={t('empty')} />
-        }
-        initialNumToRender={6}
-        maxToRenderPerBatch={4}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-      />
+      </ScrollDividers>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 0 },
+  content: { gap: 0, paddingHorizontal: 0 },
   list: { flexGrow: 1, paddingHorizontal: spacing.lg },
   row: { paddingBottom: spacing.md },
 });

@@ -73,5 +73,5 @@ export function PremiumScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  restoreButton: { marginEnd: spacing.md },
+  restoreButton: { marginStart: spacing.sm, marginEnd: spacing.md },
 });

@@ -1,11 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
+import { useKeyboardScroll } from '../components/useKeyboardScroll';
 import { useCard, useCardRepository } from '../features/cards/cardHooks';
 import { CardStepHeader } from '../features/cards/CardStepHeader';
 import { findSelectedTranslation, getMessageStatus } from '../features/translation/translation';
@@ -15,22 +16,25 @@ import { OccasionPicker } from '../features/write/OccasionPicker';
 import { RecipientField } from '../features/write/RecipientField';
 import { SavedIndicator } from '../features/write/SavedIndicator';
 import { SignatureField } from '../features/write/SignatureField';
-import { useMessageScroll } from '../features/write/useMessageScroll';
 import { WriteActions } from '../features/write/WriteActions';
 import { spacing } from '../theme';
 
-/** In a shorter window, several rows of occasions would push the message out of view. */
-const MIN_WRAPPED_OCCASIONS_HEIGHT = 700;
+/** The cursor of a longer message can be far below the field's top, so the system scrolls to it. */
+const MAX_SCROLLED_MESSAGE_LENGTH = 80;
 
 export function WriteScreen({ route }: StaticScreenProps<{ cardId: string }>): ReactNode {
   const { cardId } = route.params;
   const { t } = useTranslation('write');
-  const { height } = useWindowDimensions();
   const cards = useCardRepository();
   const card = useCard(cardId);
   const translation = findSelectedTranslation(card, useCardTranslations(card) ?? []);
   const messageStatus = getMessageStatus(card, translation);
-  const { scrollRef, inputRef, handleFieldLayout } = useMessageScroll(card.sourceText.length);
+  const inputRef = useRef<TextInput>(null);
+  const { scrollRef, handleFieldLayout } = useKeyboardScroll(
+    () =>
+      card.sourceText.length <= MAX_SCROLLED_MESSAGE_LENGTH &&
+      inputRef.current?.isFocused() === true,
+  );
 
   return (
     <Screen
@@ -48,7 +52,6 @@ export function WriteScreen({ route }: StaticScreenProps<{ cardId: string }>): R
       <View style={styles.occasion}>
         <AppText variant="captionStrong">{t('occasion')}</AppText>
         <OccasionPicker
-          isSingleRow={height < MIN_WRAPPED_OCCASIONS_HEIGHT}
           selectedOccasion={card.occasion}
           onSelect={(occasion) => cards.updateCard(cardId, { occasion })}
         />

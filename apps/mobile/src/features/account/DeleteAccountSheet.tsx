@@ -41,7 +41,7 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactNode 
       onClose={closeUnlessPending}
       footer={
         <>
-          {failure && <Notice tone="error" message={failure.message} />}
+          {failure && <Notice isPinned tone="error" message={failure.message} />}
           <ButtonRow>
             <Button
               variant="secondary"

@@ -20,7 +20,7 @@ export function ProfilePanel({ email }: { email: string }): ReactNode {
           <Sticker stickerId="stamp-heart" size={44} />
         </View>
       </View>
-      <AppText variant="bodyStrong" style={styles.email}>
+      <AppText variant="bodyStrong" maxFontSizeMultiplier={1.3} style={styles.email}>
         {email}
       </AppText>
     </Panel>

@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useKeyboardScroll } from '../../components/useKeyboardScroll';
 import { spacing } from '../../theme';
 
 interface Props {
@@ -16,15 +17,7 @@ interface Props {
 /** A sign-in step. It scrolls its field to the top when the keyboard opens. */
 export function SignInLayout({ introduction, submitButton, children }: Props): ReactNode {
   const { t } = useTranslation('settings');
-  const scrollRef = useRef<ScrollView>(null);
-  const formOffsetRef = useRef(0);
-
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollRef.current?.scrollTo({ y: formOffsetRef.current }),
-    );
-    return () => subscription.remove();
-  }, []);
+  const { scrollRef, handleFieldLayout } = useKeyboardScroll();
 
   return (
     <Screen
@@ -33,14 +26,7 @@ export function SignInLayout({ introduction, submitButton, children }: Props): R
       scrollRef={scrollRef}
     >
       {introduction}
-      <View
-        style={styles.form}
-        onLayout={(event) => {
-          formOffsetRef.current = event.nativeEvent.layout.y;
-          // The keyboard of the previous step can still be open, and then no event follows.
-          if (Keyboard.isVisible()) scrollRef.current?.scrollTo({ y: formOffsetRef.current });
-        }}
-      >
+      <View style={styles.form} onLayout={handleFieldLayout}>
         {children}
       </View>
     </Screen>

@@ -10,7 +10,7 @@ const PAGE_SIZE = 500;
 /** A photo or a card full of ink can exceed the default timeout on a slow connection. */
 const TRANSFER_OPTIONS = { timeoutMs: 120_000 };
 
-export const backupContentSchema = cardSnapshotSchema.extend({
+const backupContentSchema = cardSnapshotSchema.extend({
   /** Unique to an upload, so that a phone recognizes its own after a lost response. */
   versionId: z.guid(),
 });

@@ -24,10 +24,12 @@ export function CheckoutNotice({ outcome }: { outcome: CheckoutOutcome | null })
   const { t } = useTranslation('premium');
   const receiptFailure = useQuotaStore((state) => state.receiptFailure);
 
-  if (outcome) return <Notice tone={OUTCOME_TONES[outcome]} message={t(`outcomes.${outcome}`)} />;
+  if (outcome)
+    return <Notice isPinned tone={OUTCOME_TONES[outcome]} message={t(`outcomes.${outcome}`)} />;
   if (!receiptFailure) return null;
   return (
     <Notice
+      isPinned
       tone={receiptFailure === 'unsent' ? 'warning' : 'error'}
       message={t(`receipt.${receiptFailure}`)}
     />

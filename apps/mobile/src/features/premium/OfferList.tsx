@@ -38,7 +38,9 @@ export function OfferList({ offersState, selectedOfferId, onSelect }: Props): Re
                 <AppText variant="title">{t(`offers.${id}.name`)}</AppText>
                 <AppText variant="title">{displayPrice}</AppText>
               </View>
-              <AppText>{t('allowance', { limit: DAILY_LIMITS.premium })}</AppText>
+              <AppText variant="captionStrong">
+                {t('allowance', { limit: DAILY_LIMITS.premium })}
+              </AppText>
               <AppText variant="caption">{t(`offers.${id}.terms`)}</AppText>
             </RadioCard>
           ))}

@@ -24,11 +24,11 @@ export function QuotaCaption({ action }: Props): ReactNode {
         color="textMuted"
         isCentered={!action}
         maxFontSizeMultiplier={1.5}
-        style={styles.item}
+        style={action && styles.caption}
       >
         {t('remainingToday', { count: remainingCount, limit })}
       </AppText>
-      {action && <TextButton {...action} variant="captionStrong" style={styles.item} />}
+      {action && <TextButton {...action} variant="captionStrong" style={styles.action} />}
     </View>
   );
 }
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  item: { flexShrink: 1 },
+  caption: { maxWidth: '60%' },
+  action: { flexShrink: 1 },
 });

@@ -21,5 +21,5 @@ export function CopyLetterButton({ card }: { card: Card }): ReactNode {
     );
   }
 
-  return <IconButton icon={Copy} color="primary" label={t('copy')} onPress={copyLetter} />;
+  return <IconButton icon={Copy} label={t('copy')} onPress={copyLetter} />;
 }

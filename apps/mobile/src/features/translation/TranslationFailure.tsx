@@ -79,5 +79,5 @@ export function TranslationFailure({ card, error, options }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginTop: spacing.xs },
+  notice: { marginTop: spacing.xs, marginHorizontal: -spacing.lg },
 });

@@ -5,12 +5,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Sticker } from '../../components/stickers/Sticker';
 import type { StickerId } from '../../components/stickers/stickerCatalog';
+import { useIsWindowShort } from '../../components/useIsWindowShort';
 import { spacing } from '../../theme';
 import { type Occasion, OCCASIONS } from '../cards/card';
 
 interface Props {
-  /** Lays the options out in one scrolling row, which starts with the initial selection. */
-  isSingleRow: boolean;
   selectedOccasion: Occasion;
   /** Called only for an occasion other than selectedOccasion. */
   onSelect(occasion: Occasion): void;
@@ -24,8 +23,10 @@ const OCCASION_STICKERS: Record<Occasion, StickerId> = {
   other: 'envelope',
 };
 
-export function OccasionPicker({ isSingleRow, selectedOccasion, onSelect }: Props): ReactNode {
+/** In a short window, the options are one scrolling row that starts with the initial selection. */
+export function OccasionPicker({ selectedOccasion, onSelect }: Props): ReactNode {
   const { t } = useTranslation(['write', 'cards']);
+  const isSingleRow = useIsWindowShort();
   const [initialOccasion] = useState(selectedOccasion);
   const occasions = isSingleRow ? [...new Set([initialOccasion, ...OCCASIONS])] : OCCASIONS;
 

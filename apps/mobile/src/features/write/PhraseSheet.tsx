@@ -26,7 +26,7 @@ export function PhraseSheet({ initialOccasion, language, onSelect, onClose }: Pr
 
   return (
     <Sheet title={t('phraseIdeas')} isFullHeight onClose={onClose}>
-      <OccasionPicker isSingleRow selectedOccasion={occasion} onSelect={setOccasion} />
+      <OccasionPicker selectedOccasion={occasion} onSelect={setOccasion} />
       <AppText variant="caption" color="textMuted">
         {t('phraseHint')}
       </AppText>

@@ -27,5 +27,11 @@ export function SavedIndicator({ cardId }: { cardId: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  indicator: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginEnd: spacing.md },
+  indicator: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginStart: spacing.sm,
+    marginEnd: spacing.md,
+  },
 });

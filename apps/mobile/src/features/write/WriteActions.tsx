@@ -3,10 +3,10 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { usePhraseTranslation } from './usePhraseTranslation';
 import { Button } from '../../components/Button';
 import { useToast } from '../../components/ToastProvider';
+import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
 import { countCharacters } from '../../locales/text';
 import { type Card, MAX_KOREAN_TEXT_LENGTH } from '../cards/card';
 import { useOpenStep } from '../cards/useOpenStep';
