@@ -63,3 +63,22 @@ test('premium: a purchase', async ({ app, page, t, captureScreenshot, allowFaile
   await clickButton(t('premium:tileLabel', { count: 0, limit: 30 }));
   await captureScreenshot('premium-all-used');
 });
+
+test('premium: a refused receipt', async ({
+  app,
+  page,
+  t,
+  captureScreenshot,
+  allowFailedRequest,
+}) => {
+  allowFailedRequest('/entitlement');
+  await app.open();
+  await page.route(`${API_URL}/entitlement`, (route) =>
+    route.continue({ postData: { receipt: 'unknown' } }),
+  );
+
+  await page.getByRole('button', { name: t('premium:tileLabel', { count: 5, limit: 5 }) }).click();
+  await page.getByRole('button', { name: t('premium:offers.pass7.buy') }).click();
+  await expect(page.getByText(t('premium:receipt.refused'))).toBeVisible();
+  await captureScreenshot('premium-receipt-refused');
+});
