@@ -21,6 +21,10 @@ export function interpolate(from: number, to: number, fraction: number): number 
   return from + (to - from) * fraction;
 }
 
+export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
+  return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
+}
+
 export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
@@ -68,10 +72,7 @@ export function resampleStroke(stroke: Stroke, pointCount: number): Point[] {
     const segmentEnd = segmentOffset + segmentLength;
     while (points.length < pointCount - 1 && points.length * interval < segmentEnd) {
       const fraction = (points.length * interval - segmentOffset) / segmentLength;
-      points.push({
-        x: from.x + (to.x - from.x) * fraction,
-        y: from.y + (to.y - from.y) * fraction,
-      });
+      points.push(interpolatePoint(from, to, fraction));
     }
     segmentOffset = segmentEnd;
   }

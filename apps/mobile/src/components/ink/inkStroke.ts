@@ -1,7 +1,8 @@
 import { getStroke } from 'perfect-freehand';
 import { z } from 'zod';
 
-import { clamp, getStrokeLength, type Point, resampleStroke } from '../../hangul/geometry';
+import { getStrokeLength, type Point, resampleStroke } from '../../hangul/geometry';
+import { simplifyStroke } from '../../hangul/simplify';
 
 export const inkStrokeSchema = z.object({
   points: z.array(z.tuple([z.number(), z.number(), z.number()])).min(1),
@@ -24,35 +25,15 @@ export function getStrokePositions({ points }: InkStroke): Point[] {
   return points.map(([x, y]) => ({ x, y }));
 }
 
-function getSegmentDistance([x, y]: InkPoint, from: InkPoint, to: InkPoint): number {
-  const dx = to[0] - from[0];
-  const dy = to[1] - from[1];
-  const projection = ((x - from[0]) * dx + (y - from[1]) * dy) / (dx * dx + dy * dy || 1);
-  const fraction = clamp(projection, 0, 1);
-  return Math.hypot(from[0] + dx * fraction - x, from[1] + dy * fraction - y);
-}
-
-/** Ramer–Douglas–Peucker simplification. It keeps both ends and every corner. */
-function thinPoints(points: InkPoint[]): InkPoint[] {
-  if (points.length <= 2) return points;
-  const first = points[0];
-  const last = points[points.length - 1];
-  const distances = points.map((point) => getSegmentDistance(point, first, last));
-  const maxDistance = distances.reduce((max, distance) => Math.max(max, distance));
-  if (maxDistance <= THINNING_TOLERANCE) return [first, last];
-  const splitIndex = distances.indexOf(maxDistance);
-  const head = thinPoints(points.slice(0, splitIndex + 1));
-  return [...head.slice(0, -1), ...thinPoints(points.slice(splitIndex))];
-}
-
 function roundCoordinate(value: number): number {
   return Math.round(value * INK_BOX_SIZE) / INK_BOX_SIZE;
 }
 
 /** Returns the thinned and rounded stroke that is stored. points must not be empty. */
 export function createInkStroke(points: InkPoint[]): InkStroke {
+  const timedPositions = points.map(([x, y, t]) => ({ x, y, t }));
   return {
-    points: thinPoints(points).map(([x, y, t]) => [
+    points: simplifyStroke(timedPositions, THINNING_TOLERANCE).map(({ x, y, t }) => [
       roundCoordinate(x),
       roundCoordinate(y),
       Math.round(t),

@@ -96,12 +96,16 @@ export function fitTransform(pairs: StrokePair[], limits: AlignmentLimits): Tran
   };
 }
 
-export function transformPairs(pairs: StrokePair[], transform: Transform): StrokePair[] {
+export function transformPair({ stroke, guide }: StrokePair, transform: Transform): StrokePair {
   const { scaleX, scaleY, offsetX, offsetY } = transform;
-  return pairs.map(({ stroke, guide }) => ({
+  return {
     stroke: stroke.map(({ x, y }) => ({ x: x * scaleX + offsetX, y: y * scaleY + offsetY })),
     guide,
-  }));
+  };
+}
+
+export function transformPairs(pairs: StrokePair[], transform: Transform): StrokePair[] {
+  return pairs.map((pair) => transformPair(pair, transform));
 }
 
 export function alignPairs(pairs: StrokePair[], limits: AlignmentLimits): StrokePair[] {

@@ -1,13 +1,13 @@
 import type { Stroke } from '../geometry';
 import { checkCompleteAttempt } from './completeCheck';
 import { diagnoseDirectionMismatch } from './diagnosis';
-import type { InkStroke } from './ink';
+import type { PreparedStroke } from './ink';
 import { checkProgress } from './progress';
 import type { AttemptResult, ProgressResult, StrokeFailure } from './results';
 import { followsDirection, type TemplateStroke } from './templates';
 
 function checkStrokeDirection(
-  ink: InkStroke,
+  ink: PreparedStroke,
   expected: TemplateStroke,
   later: TemplateStroke[],
 ): StrokeFailure | null {

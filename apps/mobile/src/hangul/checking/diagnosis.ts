@@ -1,11 +1,11 @@
-import type { InkStroke } from './ink';
+import type { PreparedStroke } from './ink';
 import type { StrokeFailure } from './results';
 import { matchesBend, matchesDirection } from './strokeRule';
 import { pairStroke, type TemplateStroke } from './templates';
 
 /** Names the cause for ink that does not follow the direction of expected. */
 export function diagnoseDirectionMismatch(
-  ink: InkStroke,
+  ink: PreparedStroke,
   expected: TemplateStroke,
   isLaterStroke: boolean,
 ): StrokeFailure {

@@ -1,10 +1,10 @@
 // Turns touch points into strokes that can be compared with a guide.
 import { getExtent, resampleStroke, type Stroke } from '../geometry';
 import { removeEntryHook, removeExitHook } from './dehook';
-import { simplifyStroke } from './simplify';
+import { simplifyStroke } from '../simplify';
 import { type Guide, POINT_COUNT } from './strokeRule';
 
-export interface InkStroke {
+export interface PreparedStroke {
   /** The index in the caller's strokes, which can include accidental taps. */
   sourceIndex: number;
   points: Stroke;
@@ -24,7 +24,7 @@ export function isAccidentalTap(stroke: Stroke): boolean {
   return getExtent(stroke) < MAX_TAP_EXTENT;
 }
 
-function prepareStroke(stroke: Stroke, sourceIndex: number): InkStroke {
+function prepareStroke(stroke: Stroke, sourceIndex: number): PreparedStroke {
   const bounded =
     stroke.length > MAX_INPUT_POINT_COUNT ? resampleStroke(stroke, MAX_INPUT_POINT_COUNT) : stroke;
   const simplified = simplifyStroke(bounded, JITTER_TOLERANCE);
@@ -37,7 +37,7 @@ function prepareStroke(stroke: Stroke, sourceIndex: number): InkStroke {
 }
 
 /** Drops accidental taps, removes jitter, and resamples each stroke to POINT_COUNT points. */
-export function prepareInk(strokes: readonly Stroke[]): InkStroke[] {
+export function prepareInk(strokes: readonly Stroke[]): PreparedStroke[] {
   return strokes.flatMap((stroke, index) =>
     isAccidentalTap(stroke) ? [] : [prepareStroke(stroke, index)],
   );

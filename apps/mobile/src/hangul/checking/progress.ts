@@ -1,19 +1,19 @@
 // Follows an attempt stroke by stroke through the accepted forms of each jamo.
 import type { Stroke } from '../geometry';
-import { type InkStroke, prepareInk } from './ink';
+import { type PreparedStroke, prepareInk } from './ink';
 import type { ProgressResult, StrokeFailure } from './results';
 import { getTemplatesByJamo, type Template, type TemplateStroke } from './templates';
 
 /** Checks one stroke at its pen-up. later holds the strokes of the character after expected. */
 export type StrokeCheck = (
-  ink: InkStroke,
+  ink: PreparedStroke,
   expected: TemplateStroke,
   later: TemplateStroke[],
 ) => StrokeFailure | null;
 
 /** The strokes of one jamo, and the templates whose every stroke they passed. */
 export interface WrittenJamo {
-  ink: InkStroke[];
+  ink: PreparedStroke[];
   templates: Template[];
 }
 
@@ -31,7 +31,7 @@ interface TemplateMatch {
 
 export function createFailure(
   cause: StrokeFailure,
-  ink: InkStroke,
+  ink: PreparedStroke,
   expected: TemplateStroke,
 ): ProgressResult {
   return {
@@ -43,7 +43,7 @@ export function createFailure(
 }
 
 function matchTemplate(
-  ink: InkStroke[],
+  ink: PreparedStroke[],
   template: Template,
   laterJamoStrokes: TemplateStroke[],
   checkStroke: StrokeCheck,
@@ -58,7 +58,7 @@ function matchTemplate(
 }
 
 /** Returns the result against the template that ink followed longest. */
-function getIncompleteResult(ink: InkStroke[], matches: TemplateMatch[]): ProgressResult {
+function getIncompleteResult(ink: PreparedStroke[], matches: TemplateMatch[]): ProgressResult {
   const { template, passedCount, cause } = matches.reduce((best, match) =>
     match.passedCount > best.passedCount ? match : best,
   );

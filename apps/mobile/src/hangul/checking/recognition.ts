@@ -4,8 +4,8 @@ import { drawJamo, getCharacterJamo } from '../glyphs/character';
 import { ALL_JAMO, isJamo } from '../jamo';
 import { memoize } from '../memoize';
 import { composeSyllable, FINALS, getSyllableJamo, INITIALS, VOWELS } from '../syllable';
-import { type AlignmentLimits, alignPairs } from './alignment';
-import type { InkStroke } from './ink';
+import { type AlignmentLimits, fitTransform, transformPair } from './alignment';
+import type { PreparedStroke } from './ink';
 import type { WrittenJamo } from './progress';
 import { getDirectionCosine, getMeanDistance } from './strokeRule';
 import { createTemplates, followsDirection, pairStrokes, type Template } from './templates';
@@ -41,40 +41,43 @@ const DIRECTION_WEIGHT = 0.3;
 const HOOK_WEIGHT = 0.35;
 const CONFUSABLE_CACHE_SIZE = 64;
 
-function followsTemplate(ink: InkStroke[], template: Template): boolean {
+function followsTemplate(ink: PreparedStroke[], template: Template): boolean {
   return (
     template.length === ink.length &&
     ink.every((stroke, index) => followsDirection(stroke, template[index]))
   );
 }
 
-function getHookFraction({ points }: InkStroke, dehooked: Stroke): number {
+function getHookFraction({ points }: PreparedStroke, dehooked: Stroke): number {
   return dehooked === points ? 0 : 1 - getStrokeLength(dehooked) / getStrokeLength(points);
 }
 
-/** Returns a cost per stroke, in box units, for its distance, its direction and its removed hook. */
-function getStrokeErrors(ink: InkStroke[], template: Template): number[] {
+/**
+ * Each stroke has an error, in box units, for its distance, its direction and its removed hook.
+ * Returns null as soon as the norm of these errors reaches maxError.
+ */
+function fitTemplate(ink: PreparedStroke[], template: Template, maxError: number): JamoFit | null {
   const pairs = pairStrokes(ink, template);
-  return alignPairs(pairs, RECOGNITION_LIMITS).map((pair, index) => {
-    const hookFraction = getHookFraction(ink[index], pairs[index].stroke);
-    return (
-      getMeanDistance(pair) +
-      DIRECTION_WEIGHT * (1 - getDirectionCosine(pair)) +
-      HOOK_WEIGHT * hookFraction ** 2
+  const transform = fitTransform(pairs, RECOGNITION_LIMITS);
+  const errors: number[] = [];
+  for (const [index, pair] of pairs.entries()) {
+    const alignedPair = transformPair(pair, transform);
+    errors.push(
+      getMeanDistance(alignedPair) +
+        DIRECTION_WEIGHT * (1 - getDirectionCosine(alignedPair)) +
+        HOOK_WEIGHT * getHookFraction(ink[index], pair.stroke) ** 2,
     );
-  });
+    if (Math.hypot(...errors) >= maxError) return null;
+  }
+  return { error: Math.hypot(...errors), worstStrokeIndex: errors.indexOf(Math.max(...errors)) };
 }
 
-function fitJamo({ ink, templates }: WrittenJamo): JamoFit {
-  let bestFit = { error: Infinity, worstStrokeIndex: 0 };
-  for (const template of templates) {
-    const errors = getStrokeErrors(ink, template);
-    const error = Math.hypot(...errors);
-    if (error < bestFit.error) {
-      bestFit = { error, worstStrokeIndex: errors.indexOf(Math.max(...errors)) };
-    }
-  }
-  return bestFit;
+/** Returns the best fit of ink to any of templates, or null if no error is under maxError. */
+function findBestFit({ ink, templates }: WrittenJamo, maxError: number): JamoFit | null {
+  return templates.reduce<JamoFit | null>(
+    (bestFit, template) => fitTemplate(ink, template, bestFit?.error ?? maxError) ?? bestFit,
+    null,
+  );
 }
 
 function replaceJamo(character: string, jamoIndex: number, replacement: string): string {
@@ -116,6 +119,8 @@ export function findWrongJamoStroke(
     followsTemplate(ink, template),
   );
   if (templates.length === 0) return null;
-  const { error, worstStrokeIndex } = fitJamo(written);
-  return fitJamo({ ink, templates }).error < CLEARLY_BETTER_RATIO * error ? worstStrokeIndex : null;
+  const expectedFit = findBestFit(written, Infinity);
+  if (expectedFit === null) return null;
+  const betterFit = findBestFit({ ink, templates }, CLEARLY_BETTER_RATIO * expectedFit.error);
+  return betterFit ? expectedFit.worstStrokeIndex : null;
 }

@@ -1,7 +1,7 @@
 // The rule for one stroke against one guide. Both have POINT_COUNT points, in the same coordinates.
 import { getDistance, getStrokeLength, resampleStroke, type Stroke } from '../geometry';
 import type { StrokeFailure } from './results';
-import { findFarthestPoint } from './simplify';
+import { findFarthestPoint } from '../simplify';
 
 /** A guide stroke with the properties that the rule needs. */
 export interface Guide {

@@ -3,7 +3,7 @@ import { drawJamo, getCharacterJamo } from '../glyphs/character';
 import { type Form, getVertices, type GlyphStroke } from '../glyphs/form';
 import { splitSubpaths } from '../glyphs/path';
 import { memoize } from '../memoize';
-import type { InkStroke } from './ink';
+import type { PreparedStroke } from './ink';
 import { createGuide, type Guide, matchesDirection, type StrokePair } from './strokeRule';
 
 export interface TemplateStroke {
@@ -54,7 +54,7 @@ export const getTemplatesByJamo = memoize(TEMPLATE_CACHE_SIZE, (character): Temp
 });
 
 /** Pairs ink with a template stroke, without a hook that cannot be part of that stroke. */
-export function pairStroke(ink: InkStroke, templateStroke: TemplateStroke): StrokePair {
+export function pairStroke(ink: PreparedStroke, templateStroke: TemplateStroke): StrokePair {
   const guide = templateStroke.getGuide();
   if (guide.startsDownward && ink.withoutEntryHook !== ink.points) {
     return { stroke: ink.withoutEntryHook, guide };
@@ -62,11 +62,11 @@ export function pairStroke(ink: InkStroke, templateStroke: TemplateStroke): Stro
   return { stroke: guide.isStraight ? ink.withoutExitHook : ink.points, guide };
 }
 
-export function pairStrokes(ink: InkStroke[], template: Template): StrokePair[] {
+export function pairStrokes(ink: PreparedStroke[], template: Template): StrokePair[] {
   return ink.map((stroke, index) => pairStroke(stroke, template[index]));
 }
 
-export function followsDirection(ink: InkStroke, templateStroke: TemplateStroke): boolean {
+export function followsDirection(ink: PreparedStroke, templateStroke: TemplateStroke): boolean {
   const pair = pairStroke(ink, templateStroke);
   const isMatch = ink.directionMatches.get(pair.guide) ?? matchesDirection(pair);
   ink.directionMatches.set(pair.guide, isMatch);

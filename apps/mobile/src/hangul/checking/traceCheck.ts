@@ -1,13 +1,13 @@
 import type { Stroke } from '../geometry';
 import { diagnoseDirectionMismatch } from './diagnosis';
-import type { InkStroke } from './ink';
+import type { PreparedStroke } from './ink';
 import { checkProgress } from './progress';
 import type { ProgressResult, StrokeFailure } from './results';
 import { findPositionFailure, getMeanDistance, matchesDirection, matchesStart } from './strokeRule';
 import { pairStroke, type TemplateStroke } from './templates';
 
 function isNearerStroke(
-  ink: InkStroke,
+  ink: PreparedStroke,
   candidate: TemplateStroke,
   expectedDistance: number,
 ): boolean {
@@ -20,7 +20,7 @@ function isNearerStroke(
 }
 
 function checkTracedStroke(
-  ink: InkStroke,
+  ink: PreparedStroke,
   expected: TemplateStroke,
   later: TemplateStroke[],
 ): StrokeFailure | null {

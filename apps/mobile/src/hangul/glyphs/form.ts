@@ -1,4 +1,4 @@
-import { type Box, getDistance, interpolate, type Point } from '../geometry';
+import { type Box, getDistance, interpolatePoint, type Point } from '../geometry';
 import { flattenPath } from './path';
 
 /** A stroke of a glyph: shape, an SVG path in the unit box, scaled to box. */
@@ -37,11 +37,7 @@ export function samplePoints(stroke: GlyphStroke): Point[] {
     const to = vertices[index];
     const stepCount = Math.ceil(getDistance(from, to) / MAX_POINT_SPACING);
     for (let step = 1; step < stepCount; step++) {
-      const fraction = step / stepCount;
-      points.push({
-        x: interpolate(from.x, to.x, fraction),
-        y: interpolate(from.y, to.y, fraction),
-      });
+      points.push(interpolatePoint(from, to, step / stepCount));
     }
     points.push(to);
   }

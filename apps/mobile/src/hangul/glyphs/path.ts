@@ -1,6 +1,4 @@
-import { svgPathProperties as SvgPathProperties } from 'svg-path-properties';
-
-import { type Box, interpolate, type Point } from '../geometry';
+import { type Box, getStrokeLength, interpolate, interpolatePoint, type Point } from '../geometry';
 import { memoize } from '../memoize';
 
 const COORDINATE_PAIR = /(-?[\d.]+) (-?[\d.]+)/g;
@@ -43,29 +41,43 @@ export function fitPath(path: string, box: Box): string {
 }
 
 /** Returns one path for each M command of path. */
-export function splitSubpaths(path: string): string[] {
-  return path.split(/ (?=M)/);
-}
+export const splitSubpaths = memoize(PATH_CACHE_SIZE, (path): string[] =>
+  path
+    .slice(1)
+    .split(' M')
+    .map((subpath) => `M${subpath}`),
+);
 
-function getCoordinates(path: string): Point[] {
-  return Array.from(path.matchAll(COORDINATE_PAIR), ([, x, y]) => ({ x: Number(x), y: Number(y) }));
-}
-
-/** Each segment is sampled separately, which keeps every corner. */
-function sampleCurvedPath(path: string): Point[] {
-  const segments = new SvgPathProperties(path).getParts();
-  const points = [segments[0].start];
-  for (const segment of segments) {
-    const stepCount = Math.ceil(segment.length / MAX_CURVE_STEP);
-    for (let step = 1; step < stepCount; step++) {
-      points.push(segment.getPointAtLength((segment.length * step) / stepCount));
-    }
-    points.push(segment.end);
+/** Returns the points of a quadratic Bézier curve that lie between start and end. */
+function sampleCurve(start: Point, control: Point, end: Point): Point[] {
+  const stepCount = Math.ceil(getStrokeLength([start, control, end]) / MAX_CURVE_STEP);
+  const points: Point[] = [];
+  for (let step = 1; step < stepCount; step++) {
+    const t = step / stepCount;
+    points.push(
+      interpolatePoint(interpolatePoint(start, control, t), interpolatePoint(control, end, t), t),
+    );
   }
   return points;
 }
 
-/** Returns the vertices of a polyline that follows path, which has one subpath. */
-export const flattenPath = memoize(PATH_CACHE_SIZE, (path): Point[] =>
-  path.includes('Q') ? sampleCurvedPath(path) : getCoordinates(path),
-);
+/**
+ * Returns the vertices of a polyline that follows path, which has one subpath. Curves are sampled by
+ * parameter, because sampling them by arc length takes half a frame in an interpreter.
+ */
+export const flattenPath = memoize(PATH_CACHE_SIZE, (path): Point[] => {
+  const tokens = path.split(' ');
+  const points: Point[] = [];
+  for (let index = 0; index < tokens.length; index += 2) {
+    const command = tokens[index][0];
+    const point = { x: Number(tokens[index].slice(1)), y: Number(tokens[index + 1]) };
+    if (command === 'Q') {
+      index += 2;
+      const end = { x: Number(tokens[index]), y: Number(tokens[index + 1]) };
+      points.push(...sampleCurve(points[points.length - 1], point, end), end);
+    } else {
+      points.push(point);
+    }
+  }
+  return points;
+});

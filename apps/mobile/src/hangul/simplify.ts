@@ -1,6 +1,6 @@
-import type { Point, Stroke } from '../geometry';
+import type { Point, Stroke } from './geometry';
 
-export interface FarthestPoint {
+interface FarthestPoint {
   index: number;
   distance: number;
 }
@@ -33,7 +33,10 @@ export function findFarthestPoint(stroke: Stroke): FarthestPoint {
 }
 
 /** Removes deviations under tolerance from stroke and keeps its corners (Ramer-Douglas-Peucker). */
-export function simplifyStroke(stroke: Stroke, tolerance: number): Point[] {
+export function simplifyStroke<Vertex extends Point>(
+  stroke: readonly Vertex[],
+  tolerance: number,
+): Vertex[] {
   const { index, distance } = findFarthestPoint(stroke);
   if (distance <= tolerance) return [stroke[0], stroke[stroke.length - 1]];
   const head = simplifyStroke(stroke.slice(0, index + 1), tolerance);
