@@ -103,8 +103,14 @@ test('print failures', async ({ openScreen, app, page, t, captureScreenshot }) =
   await expect(page.getByText(t('worksheet:print.cardFailureTitle'))).toBeVisible();
   await captureScreenshot('print-card-error');
 
-  await app.setDevOptions({ isCaptureFailing: false, isStorageFull: true });
-  await page.getByRole('button', { name: t('common:retry') }).click();
+  await app.setDevOptions({ isCaptureFailing: false });
+  await page.getByRole('tab', { name: t('worksheet:sheets.tracing.tab'), exact: true }).click();
+  // The preview's createPdf fails without an object URL.
+  await page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new Error('Simulated failure: URL.createObjectURL');
+    };
+  });
   await page.getByRole('button', { name: t('worksheet:print.sharePdf') }).click();
   await expect(page.getByText(t('worksheet:print.failures.share'))).toBeVisible();
   await captureScreenshot('print-error');

@@ -22,8 +22,10 @@ export class FakeFileStorage extends FakeDisk implements FileStorage {
     this.files.set(path, bytes);
   };
 
-  /** The content of the imported file is the text of sourceUri. */
+  /** The content of a temporary file is the text of its URI. */
   importFile = (sourceUri: string, path: string): Promise<void> => this.writeText(path, sourceUri);
+
+  readTemporaryBase64 = async (sourceUri: string): Promise<string> => btoa(sourceUri);
 
   getUri = async (path: string): Promise<string | null> =>
     this.files.has(path) ? `file:///documents/${path}` : null;

@@ -7,9 +7,12 @@ export class FakeSystem implements System {
   wakeLockCount = 0;
   isSplashScreenHidden = false;
   private languageTags = ['en-US'];
+  private regionCode: string | null = 'US';
   private readonly foregroundListeners = new ListenerSet<boolean>();
 
   getLanguageTags = (): string[] => this.languageTags;
+
+  getRegionCode = (): string | null => this.regionCode;
 
   createUuid = (): string => crypto.randomUUID();
 
@@ -33,6 +36,10 @@ export class FakeSystem implements System {
 
   setLanguageTags(languageTags: string[]): void {
     this.languageTags = languageTags;
+  }
+
+  setRegionCode(regionCode: string | null): void {
+    this.regionCode = regionCode;
   }
 
   setForeground(isForeground: boolean): void {

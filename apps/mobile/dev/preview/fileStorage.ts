@@ -31,6 +31,11 @@ async function writeBytes(path: string, bytes: Uint8Array<ArrayBuffer>): Promise
   objectUrlsByPath.delete(path);
 }
 
+async function fetchBytes(uri: string): Promise<Uint8Array<ArrayBuffer>> {
+  const response = await fetch(uri);
+  return new Uint8Array(await response.arrayBuffer());
+}
+
 export const previewFileStorage: FileStorage = {
   readBytes,
   writeBytes,
@@ -43,8 +48,12 @@ export const previewFileStorage: FileStorage = {
   writeText: (path, text) => writeBytes(path, new TextEncoder().encode(text)),
 
   async importFile(sourceUri, path) {
-    const response = await fetch(sourceUri);
-    await writeBytes(path, new Uint8Array(await response.arrayBuffer()));
+    await writeBytes(path, await fetchBytes(sourceUri));
+  },
+
+  async readTemporaryBase64(sourceUri) {
+    const bytes = await fetchBytes(sourceUri);
+    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
   },
 
   async getUri(path) {

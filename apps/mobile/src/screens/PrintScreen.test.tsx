@@ -5,9 +5,9 @@ import { addCard, createTestApp, renderApp, restartApp } from '../../test/render
 const A4_WIDTH = 595.28;
 const US_LETTER_WIDTH = 612;
 
-async function renderPrintScreen({ languageTag = 'en-GB', ...fields } = {}) {
+async function renderPrintScreen({ regionCode = 'GB', ...fields } = {}) {
   const app = await createTestApp();
-  app.services.system.setLanguageTags([languageTag]);
+  app.services.system.setRegionCode(regionCode);
   const cardId = addCard(app, { koreanText: '사랑해요', ...fields });
   const { user } = await renderApp(app, 'Print', { cardId });
   const pressButton = (name) => user.press(screen.getByRole('button', { name }));
@@ -35,6 +35,14 @@ it('shares the sheet as a PDF', async () => {
   expect(sharing.sharedFiles).toEqual([
     { uri: 'file:///cache/document-1.pdf', mimeType: 'application/pdf' },
   ]);
+});
+
+it('titles the PDF with the sheet and the card', async () => {
+  const { pressButton, printing } = await renderPrintScreen({ title: 'For Haneul' });
+
+  await pressButton('Share PDF');
+
+  expect(printing.pdfDocuments[0].title).toBe('Practice · For Haneul');
 });
 
 it('escapes a name in the tracing letter', async () => {
@@ -67,10 +75,10 @@ it('moves to the next page of the preview', async () => {
 });
 
 it.each([
-  ['en-GB', A4_WIDTH],
-  ['en-US', US_LETTER_WIDTH],
-])('uses the paper of the region of %s by default', async (languageTag, expectedWidth) => {
-  const { pressButton, printing } = await renderPrintScreen({ languageTag });
+  ['GB', A4_WIDTH],
+  ['US', US_LETTER_WIDTH],
+])('uses the paper of the region %s by default', async (regionCode, expectedWidth) => {
+  const { pressButton, printing } = await renderPrintScreen({ regionCode });
 
   await pressButton('Print');
 

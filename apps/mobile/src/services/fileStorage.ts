@@ -9,6 +9,8 @@ export interface FileStorage {
   writeBytes(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   /** Copies the temporary file at sourceUri, such as a picked photo, to path. */
   importFile(sourceUri: string, path: string): Promise<void>;
+  /** Returns the content of the temporary file at sourceUri in Base64. Rejects if it is missing. */
+  readTemporaryBase64(sourceUri: string): Promise<string>;
   /** Returns a URI that Image can display, or null if the file is missing. Never persist it. */
   getUri(path: string): Promise<string | null>;
   /** Returns the entry names of directoryPath, or an empty array if it is missing. */

@@ -2,6 +2,8 @@
 export interface System {
   /** Returns the user's BCP-47 language tags, most preferred first. */
   getLanguageTags(): string[];
+  /** Returns the ISO 3166-1 code of the device's region setting, or null if it has none. */
+  getRegionCode(): string | null;
   createUuid(): string;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;

@@ -13,7 +13,7 @@ export type NextButtonSide = z.infer<typeof nextButtonSideSchema>;
 export function usePaperId(): [PaperId | undefined, (paperId: PaperId) => void] {
   const { system } = useServices();
   const [paperId, savePaperId] = useStoredValue('record', 'paperId', paperIdSchema);
-  return [paperId === null ? getDefaultPaperId(system.getLanguageTags()) : paperId, savePaperId];
+  return [paperId === null ? getDefaultPaperId(system.getRegionCode()) : paperId, savePaperId];
 }
 
 /**

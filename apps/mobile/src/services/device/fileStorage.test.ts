@@ -67,6 +67,13 @@ it('imports a temporary file', async () => {
   expect(await storage.readText(PATH)).toBe('photo');
 });
 
+it('reads a temporary file in Base64', async () => {
+  const sourceFile = new File(Paths.cache, 'card.png');
+  sourceFile.write('card');
+
+  expect(await storage.readTemporaryBase64(sourceFile.uri)).toBe(btoa('card'));
+});
+
 it('returns a new URI after the content changes', async () => {
   await storage.writeText(PATH, 'old');
   const previousUri = await storage.getUri(PATH);

@@ -50,6 +50,8 @@ export const deviceFileStorage: FileStorage = {
     replaceFile(path, (file) => new File(sourceUri).copySync(file, { overwrite: true }));
   },
 
+  readTemporaryBase64: async (sourceUri) => new File(sourceUri).base64(),
+
   async getUri(path) {
     const file = resolveFile(path);
     // Image caches by URI, and would keep showing the previous content of a replaced file.

@@ -14,11 +14,15 @@ jest
   .mockImplementation((bytes) => crypto.getRandomValues(bytes as Uint8Array));
 jest
   .spyOn(jest.requireActual('expo-localization/mocks/ExpoLocalization'), 'getLocales')
-  .mockReturnValue([{ languageTag: 'pt-BR' }, { languageTag: 'en-US' }]);
+  .mockReturnValue([{ languageTag: 'pt-BR', regionCode: 'CA' }, { languageTag: 'en-US' }]);
 const { deviceSystem } = jest.requireActual<{ deviceSystem: System }>('./system');
 
 it('returns the language tags in order of preference', () => {
   expect(deviceSystem.getLanguageTags()).toEqual(['pt-BR', 'en-US']);
+});
+
+it("returns the device's region, not the region of its language", () => {
+  expect(deviceSystem.getRegionCode()).toBe('CA');
 });
 
 it('creates a version 4 UUID', () => {

@@ -16,6 +16,8 @@ function createUuid(): string {
 export const deviceSystem: System = {
   getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
 
+  getRegionCode: () => getLocales()[0].regionCode,
+
   createUuid,
 
   openSettings: () => Linking.openSettings(),

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { readPngDataUri } from './readPngDataUri';
 import { getTextDirection } from '../../../locales/languages';
 import { useLanguage } from '../../../locales/useLanguage';
 import type { PrintDocument } from '../../../services/printing';
@@ -47,6 +46,7 @@ export function usePrintSheet({
     if (paperId === undefined) return undefined;
     const paper = PAPER_SIZES[paperId];
     const context = { paper, cardTitle, direction: getTextDirection(language), t };
+    const title = `${t(`sheets.${sheetType}.tab`)} · ${cardTitle}`;
 
     if (sheetType !== 'card') {
       const sheet =
@@ -56,7 +56,7 @@ export function usePrintSheet({
       return {
         sheet,
         summary: t(`sheets.${sheetType}.summary`),
-        createDocument: async () => createPrintDocument(sheet, cardTitle, language),
+        createDocument: async () => createPrintDocument(sheet, title, language),
       };
     }
 
@@ -65,10 +65,11 @@ export function usePrintSheet({
       sheet: createCardSheet(cardImage, context),
       summary: t('sheets.card.summary', { ...CARD_PRINT_SIZES[cardImage.format] }),
       async createDocument() {
-        const uri = await readPngDataUri(cardImage.uri, fileStorage);
+        // The web view that prints cannot load local files.
+        const uri = `data:image/png;base64,${await fileStorage.readTemporaryBase64(cardImage.uri)}`;
         return createPrintDocument(
           createCardSheet({ ...cardImage, uri }, context),
-          cardTitle,
+          title,
           language,
         );
       },

@@ -14,10 +14,8 @@ export const PAPER_SIZES: Record<PaperId, PrintSize> = {
 };
 
 const US_LETTER_REGIONS = new Set('BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' '));
-const REGION_PATTERN = /^[a-z]+(?:[-_][a-z]{4})?[-_]([a-z]{2})\b/i;
 
-/** Returns the paper of the first of languageTags that names a country, or A4 if none does. */
-export function getDefaultPaperId(languageTags: string[]): PaperId {
-  const region = languageTags.map((tag) => REGION_PATTERN.exec(tag)?.[1]).find(Boolean);
-  return region && US_LETTER_REGIONS.has(region.toUpperCase()) ? 'letter' : 'a4';
+/** Returns the usual paper of the region with the ISO 3166-1 code regionCode. */
+export function getDefaultPaperId(regionCode: string | null): PaperId {
+  return regionCode !== null && US_LETTER_REGIONS.has(regionCode) ? 'letter' : 'a4';
 }

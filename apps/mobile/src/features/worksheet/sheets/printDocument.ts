@@ -40,6 +40,7 @@ export function createPrintDocument(
     `</head><body>${sections.join('')}</body></html>`,
   ].join('');
   return {
+    title,
     html,
     pageWidth: convertToPoints(sheet.paper.width),
     pageHeight: convertToPoints(sheet.paper.height),
