@@ -37,7 +37,7 @@ test('mode choice, watch and trace', async ({ app, page, t, handwriting, capture
 });
 
 test('hint and partial summary', async ({ app, handwriting, captureScreenshot }) => {
-  await app.open({ cards: [createPracticeCard({ koreanText: '꽃' })] });
+  await app.open({ cards: [createPracticeCard({ koreanText: '꽃길' })] });
   await handwriting.openCard();
   await handwriting.pressButton('practice:overview.start');
   await handwriting.selectBlankStage();
@@ -54,6 +54,9 @@ test('hint and partial summary', async ({ app, handwriting, captureScreenshot })
   await captureScreenshot('practice-hint');
 
   await handwriting.pressButton('practice:actions.defer');
+  await handwriting.selectBlankStage();
+  await handwriting.writeFromMemory('길');
+  await handwriting.pressButton('practice:actions.next');
   await captureScreenshot('practice-summary-partial');
 });
 

@@ -16,6 +16,8 @@ export const STROKE_NUMBER_RADIUS = 0.044;
 
 const RADIUS = STROKE_NUMBER_RADIUS * INK_BOX_SIZE;
 const FONT_SIZE = RADIUS * 1.25;
+/** Separates the dot from a replayed or failed stroke, which has a similar colour. */
+const RING_WIDTH = 8;
 
 /** The numbered start dot of a stroke, for an SVG whose coordinates are INK_BOX_SIZE units. */
 export function StrokeNumber({ order, center }: Props): ReactNode {
@@ -24,7 +26,14 @@ export function StrokeNumber({ order, center }: Props): ReactNode {
 
   return (
     <>
-      <Circle cx={x} cy={y} r={RADIUS} fill={colors.primary} />
+      <Circle
+        cx={x}
+        cy={y}
+        r={RADIUS + RING_WIDTH / 2}
+        fill={colors.primary}
+        stroke={colors.surface}
+        strokeWidth={RING_WIDTH}
+      />
       <Text
         x={x}
         y={y + FONT_SIZE * 0.36}

@@ -13,6 +13,8 @@ interface Props {
 /** Three lines of a MascotMessage, whose text grows by at most MAX_MESSAGE_FONT_SCALE. */
 const MESSAGE_HEIGHT = 72;
 const MAX_MESSAGE_FONT_SCALE = 1.3;
+/** The gap above children takes only the height that the canvas cannot use. */
+const MAX_TOP_GAP = spacing.md;
 
 /**
  * Fills the free space and computes the largest canvas that fits in it. The size does not depend on
@@ -25,10 +27,14 @@ export function CanvasSizer({ controlsHeight, children }: Props): ReactNode {
     height: window.height,
   });
   const messageHeight = MESSAGE_HEIGHT * Math.min(window.fontScale, MAX_MESSAGE_FONT_SCALE);
+  const freeHeight = height - controlsHeight - messageHeight;
+  const canvasSize = Math.floor(Math.min(width, freeHeight));
+  const topGap = Math.min(MAX_TOP_GAP, freeHeight - canvasSize);
 
   return (
     <View style={styles.area} onLayout={handleLayout}>
-      {children(Math.floor(Math.min(width, height - controlsHeight - messageHeight)))}
+      <View style={{ height: topGap }} />
+      {children(canvasSize)}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { LessonAction } from './lessonGuidance';
 import { Button, type ButtonVariant } from '../../components/Button';
@@ -28,16 +28,22 @@ const APPEARANCES: Record<LessonAction, { variant: ButtonVariant; icon?: LucideI
   next: { variant: 'primary' },
 };
 
+/** In a narrower window, or with larger text, an icon would wrap a long label onto two lines. */
+const MIN_WIDTH_WITH_ICONS = 360;
+
 /** Unlike ButtonRow, it never stacks its buttons, because the screen cannot scroll. */
 export function LessonButtons({ actions, handlers }: Props): ReactNode {
   const { t } = useTranslation('practice');
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS;
 
   return (
     <View style={styles.row}>
       {actions.map((action) => (
         <Button
           key={action}
-          {...APPEARANCES[action]}
+          variant={APPEARANCES[action].variant}
+          icon={hasIcons ? APPEARANCES[action].icon : undefined}
           label={t(`actions.${action}`)}
           onPress={handlers[action]}
           style={styles.button}

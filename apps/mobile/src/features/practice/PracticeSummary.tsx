@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { InkGallery } from './InkGallery';
 import { PracticeHeader } from './PracticeHeader';
 import { isPlanCompleted } from './practicePlan';
 import type { PracticeSession } from './usePracticeSession';
 import { Button } from '../../components/Button';
+import { MascotIntroduction } from '../../components/MascotIntroduction';
 import { Screen } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
 import { TextButton } from '../../components/TextButton';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { spacing } from '../../theme';
 import { useOpenStep } from '../cards/useOpenStep';
 
 interface Props {
@@ -19,9 +22,7 @@ interface Props {
   onKeepPractising(): void;
 }
 
-const POSES = { completed: 'cheering', partial: 'standing', empty: 'puzzled' } as const;
-
-function getOutcome({ plan }: PracticeSession): keyof typeof POSES {
+function getOutcome({ plan }: PracticeSession): 'completed' | 'partial' | 'empty' {
   if (plan.length === 0) return 'empty';
   return isPlanCompleted(plan) ? 'completed' : 'partial';
 }
@@ -37,6 +38,7 @@ export function PracticeSummary({
   const openStep = useOpenStep(cardId);
   const outcome = getOutcome(session);
   const title = t(`summary.${outcome}.title`);
+  const message = t(`summary.${outcome}.message`);
   useAnnouncement(title);
 
   return (
@@ -44,11 +46,19 @@ export function PracticeSummary({
       header={<PracticeHeader cardId={cardId} canSkip={false} />}
       footer={<Button label={t('summary.decorate')} onPress={() => openStep('decorate')} />}
     >
-      <StateView pose={POSES[outcome]} title={title} message={t(`summary.${outcome}.message`)}>
-        <InkGallery session={session} />
-      </StateView>
-      {outcome !== 'empty' && (
+      {outcome === 'empty' ? (
+        <StateView pose="puzzled" title={title} message={message} />
+      ) : (
         <>
+          <View style={styles.result}>
+            <MascotIntroduction
+              pose={outcome === 'completed' ? 'cheering' : 'standing'}
+              stickerIds={['star', 'heart']}
+              title={title}
+              message={message}
+            />
+            <InkGallery session={session} />
+          </View>
           {paperButton}
           <TextButton label={t('summary.keepPractising')} onPress={onKeepPractising} />
         </>
@@ -56,3 +66,7 @@ export function PracticeSummary({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  result: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+});

@@ -14,11 +14,9 @@ interface Props {
   arrowLength?: number;
 }
 
-const ARROW_START_LENGTH = 0.068;
-
 /** The numbered start dot and the direction arrow of the stroke to write. */
-export function StrokeCue({ stroke, arrowLength = stroke.length }: Props): ReactNode {
-  const { shaft, head } = getStrokeArrow(stroke, ARROW_START_LENGTH, arrowLength);
+export function StrokeCue({ stroke, arrowLength }: Props): ReactNode {
+  const { shaft, heads } = getStrokeArrow(stroke, arrowLength);
 
   return (
     <InkLayer testID="stroke-cue">
@@ -30,7 +28,7 @@ export function StrokeCue({ stroke, arrowLength = stroke.length }: Props): React
         strokeLinejoin="round"
       >
         <Path d={getPolylinePath(shaft)} strokeDasharray="16 22" />
-        <Path d={getPolylinePath(head)} />
+        <Path d={heads.map(getPolylinePath).join('')} strokeWidth={11} />
       </G>
       <StrokeNumber order={stroke.order} center={stroke.start} />
     </InkLayer>

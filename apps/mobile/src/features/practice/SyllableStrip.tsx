@@ -52,6 +52,6 @@ export function SyllableStrip({ plan, currentSyllable, onSelect }: Props): React
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginBottom: spacing.xs },
   tiles: { gap: TILE_GAP, paddingHorizontal: spacing.lg },
 });

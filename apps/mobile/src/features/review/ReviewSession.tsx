@@ -2,14 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AlphabetButton } from './AlphabetButton';
 import { QUESTION_CONTROLS_HEIGHT, QuestionView } from './QuestionView';
+import { ReviewHeader } from './ReviewHeader';
 import type { ReviewItem } from './reviewItem';
 import { ReviewSummary } from './ReviewSummary';
 import { AppText } from '../../components/AppText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { spacing } from '../../theme';
 import { useTrackEvent } from '../analytics/analyticsStore';
 import { CanvasSizer } from '../practice/CanvasSizer';
@@ -29,17 +28,7 @@ export function ReviewSession({ items }: { items: ReviewItem[] }): ReactNode {
   if (itemIndex === items.length) return <ReviewSummary jamoList={items.map(({ jamo }) => jamo)} />;
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('title')}
-          leading="close"
-          trailing={<AlphabetButton variant="icon" />}
-        />
-      }
-      isScrollable={false}
-      contentStyle={styles.content}
-    >
+    <Screen header={<ReviewHeader />} isScrollable={false} contentStyle={styles.content}>
       <View style={styles.progress}>
         <View style={styles.bar}>
           <ProgressBar completedCount={itemIndex} totalCount={items.length} label={t('progress')} />

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AlphabetButton } from './AlphabetButton';
+import { ReviewHeader } from './ReviewHeader';
 import { ReviewResultRow } from './ReviewResultRow';
 import { useReviewStore } from './reviewStore';
 import { Button } from '../../components/Button';
 import { ListPanel } from '../../components/ListPanel';
+import { MascotIntroduction } from '../../components/MascotIntroduction';
 import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { StateView } from '../../components/StateView';
 import { useAnnouncement } from '../../components/useAnnouncement';
 
 /** The new interval of each reviewed jamo. */
@@ -20,17 +19,13 @@ export function ReviewSummary({ jamoList }: { jamoList: string[] }): ReactNode {
   useAnnouncement(t('summary.title'));
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('title')}
-          leading="close"
-          trailing={<AlphabetButton variant="icon" />}
-        />
-      }
-      footer={<Button label={t('common:done')} onPress={goBack} />}
-    >
-      <StateView pose="cheering" title={t('summary.title')} message={t('summary.message')} />
+    <Screen header={<ReviewHeader />} footer={<Button label={t('common:done')} onPress={goBack} />}>
+      <MascotIntroduction
+        pose="cheering"
+        stickerIds={['star', 'heart']}
+        title={t('summary.title')}
+        message={t('summary.message')}
+      />
       <ListPanel>
         {jamoList.map((jamo) => (
           <ReviewResultRow key={jamo} item={items[jamo]} />

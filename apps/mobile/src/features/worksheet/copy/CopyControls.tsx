@@ -1,6 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,7 +30,8 @@ export function CopyControls({ steps, stepIndex, selectStep, nextButtonSide }: P
     <View style={[styles.controls, ltrStyle, { flexDirection }]}>
       <Button
         variant="secondary"
-        icon={ArrowLeft}
+        // With Next on the left, two straight arrows would point at each other.
+        icon={nextButtonSide === 'right' ? ArrowLeft : Undo2}
         label={t('copy.previous')}
         disabled={stepIndex === 0}
         onPress={() => selectStep(stepIndex - 1)}

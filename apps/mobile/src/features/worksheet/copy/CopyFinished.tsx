@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { KoreanText } from '../../../components/KoreanText';
+import { MascotIntroduction } from '../../../components/MascotIntroduction';
 import { Panel } from '../../../components/Panel';
 import { Screen } from '../../../components/Screen';
-import { StateView } from '../../../components/StateView';
 import { TextButton } from '../../../components/TextButton';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useCard } from '../../cards/cardHooks';
@@ -35,8 +35,9 @@ export function CopyFinished({ cardId, header, onRestart }: Props): ReactNode {
         </>
       }
     >
-      <StateView
+      <MascotIntroduction
         pose="cheering"
+        stickerIds={['envelope', 'heart']}
         title={t('copy.finishedTitle')}
         message={t('copy.finishedMessage')}
       />
