@@ -7,16 +7,11 @@
  */
 export { checkAttempt, checkBlankProgress } from './checking/blankCheck';
 export { isAccidentalTap } from './checking/ink';
-export type {
-  AttemptResult,
-  FailureDetails,
-  ProgressResult,
-  StrokeFailure,
-} from './checking/results';
+export type { AttemptResult, ProgressResult } from './checking/results';
 export { checkTraceProgress } from './checking/traceCheck';
 export type { Point, Stroke } from './geometry';
 export { getGuideStrokes, getPenWidth, type GuideStroke, hasGuide } from './guide';
-export { ALL_JAMO, isJamo, JAMO_GROUPS, type JamoGroup, type JamoGroupId } from './jamo';
-export { getJamoInfo, type JamoInfo } from './jamoInfo';
+export { ALL_JAMO, isJamo, JAMO_GROUPS, type JamoGroup } from './jamo';
+export { getJamoInfo } from './jamoInfo';
 export { romanizeText } from './romanization';
-export { decomposeSyllable, getSyllableJamo, isSyllable, type SyllableParts } from './syllable';
+export { decomposeSyllable, getSyllableJamo, isSyllable } from './syllable';

@@ -1,4 +1,4 @@
-export type JamoGroupId =
+type JamoGroupId =
   'basicConsonants' | 'doubleConsonants' | 'basicVowels' | 'compoundVowels' | 'finalClusters';
 
 export interface JamoGroup {
@@ -29,11 +29,11 @@ const JAMO_PARTS: Partial<Record<string, string>> = {
 
 /** Returns whether character is exactly one of the 51 modern compatibility jamo (ㄱ to ㅣ). */
 export function isJamo(character: string): boolean {
-  return /^[ㄱ-ㅣ]$/.test(character);
+  return character.length === 1 && character >= 'ㄱ' && character <= 'ㅣ';
 }
 
 export function isVowel(character: string): boolean {
-  return /^[ㅏ-ㅣ]$/.test(character);
+  return isJamo(character) && character >= 'ㅏ';
 }
 
 /** Returns the two parts of a double consonant, cluster or mixed vowel, else jamo alone. */

@@ -2,7 +2,7 @@ import { isJamo, isVowel, splitJamo } from './jamo';
 import { romanizeText } from './romanization';
 import { composeSyllable } from './syllable';
 
-export interface JamoInfo {
+interface JamoInfo {
   jamo: string;
   /** The Korean name, which is also the text to speak: 히읗, 아, 리을기역. */
   name: string;

@@ -37,6 +37,7 @@ export function simplifyStroke<Vertex extends Point>(
   stroke: readonly Vertex[],
   tolerance: number,
 ): Vertex[] {
+  if (stroke.length <= 2) return [...stroke];
   const { index, distance } = findFarthestPoint(stroke);
   if (distance <= tolerance) return [stroke[0], stroke[stroke.length - 1]];
   const head = simplifyStroke(stroke.slice(0, index + 1), tolerance);

@@ -16,7 +16,7 @@ const FINAL_INDEX_COUNT = FINALS.length + 1;
 
 /** Returns whether character is exactly one precomposed (NFC) syllable, 가 to 힣. */
 export function isSyllable(character: string): boolean {
-  return /^[가-힣]$/.test(character);
+  return character.length === 1 && character >= '가' && character <= '힣';
 }
 
 /** Splits syllable into its jamo. Throws a RangeError unless isSyllable(syllable). */

@@ -77,10 +77,7 @@ function getOffset(
   return strokeMean * (1 - scale) + clamp(guideMean - strokeMean, -maxShift, maxShift);
 }
 
-/** Returns the transform within limits that best maps the strokes of pairs onto their guides. */
-export function fitTransform(pairs: StrokePair[], limits: AlignmentLimits): Transform {
-  const x = getAxisMoments(pairs, 'x');
-  const y = getAxisMoments(pairs, 'y');
+function fitMoments(x: AxisMoments, y: AxisMoments, limits: AlignmentLimits): Transform {
   const stretch = Math.sqrt(getAspectChange(x, y, limits.maxAspectChange));
   const optimalScale =
     (x.covariance / stretch + y.covariance * stretch) /
@@ -96,18 +93,41 @@ export function fitTransform(pairs: StrokePair[], limits: AlignmentLimits): Tran
   };
 }
 
+/** Returns the transform within limits that best maps the strokes of pairs onto their guides. */
+export function fitTransform(pairs: StrokePair[], limits: AlignmentLimits): Transform {
+  return fitMoments(getAxisMoments(pairs, 'x'), getAxisMoments(pairs, 'y'), limits);
+}
+
+function transformMoments(moments: AxisMoments, scale: number, offset: number): AxisMoments {
+  return {
+    ...moments,
+    strokeMean: moments.strokeMean * scale + offset,
+    strokeVariance: moments.strokeVariance * scale * scale,
+    covariance: moments.covariance * scale,
+  };
+}
+
+/** As fitTransform, but limits bound the difference from base. The result includes base. */
+export function refineTransform(
+  pairs: StrokePair[],
+  base: Transform,
+  limits: AlignmentLimits,
+): Transform {
+  const x = transformMoments(getAxisMoments(pairs, 'x'), base.scaleX, base.offsetX);
+  const y = transformMoments(getAxisMoments(pairs, 'y'), base.scaleY, base.offsetY);
+  const { scaleX, scaleY, offsetX, offsetY } = fitMoments(x, y, limits);
+  return {
+    scaleX: base.scaleX * scaleX,
+    scaleY: base.scaleY * scaleY,
+    offsetX: base.offsetX * scaleX + offsetX,
+    offsetY: base.offsetY * scaleY + offsetY,
+  };
+}
+
 export function transformPair({ stroke, guide }: StrokePair, transform: Transform): StrokePair {
   const { scaleX, scaleY, offsetX, offsetY } = transform;
   return {
     stroke: stroke.map(({ x, y }) => ({ x: x * scaleX + offsetX, y: y * scaleY + offsetY })),
     guide,
   };
-}
-
-export function transformPairs(pairs: StrokePair[], transform: Transform): StrokePair[] {
-  return pairs.map((pair) => transformPair(pair, transform));
-}
-
-export function alignPairs(pairs: StrokePair[], limits: AlignmentLimits): StrokePair[] {
-  return transformPairs(pairs, fitTransform(pairs, limits));
 }

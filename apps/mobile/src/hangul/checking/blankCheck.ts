@@ -2,18 +2,20 @@ import type { Stroke } from '../geometry';
 import { checkCompleteAttempt } from './completeCheck';
 import { diagnoseDirectionMismatch } from './diagnosis';
 import type { PreparedStroke } from './ink';
-import { checkProgress } from './progress';
-import type { AttemptResult, ProgressResult, StrokeFailure } from './results';
+import { checkProgress, type Diagnosis } from './progress';
+import type { AttemptResult, ProgressResult } from './results';
 import { followsDirection, type TemplateStroke } from './templates';
 
 function checkStrokeDirection(
   ink: PreparedStroke,
   expected: TemplateStroke,
   later: TemplateStroke[],
-): StrokeFailure | null {
+): Diagnosis | null {
   if (followsDirection(ink, expected)) return null;
-  const isLaterStroke = later.some((candidate) => followsDirection(ink, candidate));
-  return diagnoseDirectionMismatch(ink, expected, isLaterStroke);
+  return () => {
+    const isLaterStroke = later.some((candidate) => followsDirection(ink, candidate));
+    return diagnoseDirectionMismatch(ink, expected, isLaterStroke);
+  };
 }
 
 /**

@@ -1,10 +1,10 @@
 // The checks of a blank-canvas attempt that need all of its strokes.
 import {
   type AlignmentLimits,
-  alignPairs,
   fitTransform,
+  refineTransform,
   type Transform,
-  transformPairs,
+  transformPair,
 } from './alignment';
 import { createFailure, type WrittenJamo } from './progress';
 import { findWrongJamoStroke } from './recognition';
@@ -63,11 +63,10 @@ function findFormMismatch(
 ): Mismatch | null {
   function checkTemplate(template: Template): Mismatch | null {
     const pairs = pairStrokes(ink, template);
-    return findRuleMismatch(
-      syllableTransform
-        ? alignPairs(transformPairs(pairs, syllableTransform), JAMO_LIMITS)
-        : alignPairs(pairs, CHARACTER_LIMITS),
-    );
+    const transform = syllableTransform
+      ? refineTransform(pairs, syllableTransform, JAMO_LIMITS)
+      : fitTransform(pairs, CHARACTER_LIMITS);
+    return findRuleMismatch(pairs.map((pair) => transformPair(pair, transform)));
   }
   const mismatch = checkTemplate(templates[0]);
   if (mismatch === null) return null;

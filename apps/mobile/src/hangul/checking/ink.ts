@@ -21,7 +21,9 @@ const MAX_INPUT_POINT_COUNT = 128;
 
 /** Returns whether stroke spans under 2% of the box. The checks ignore such a stroke. */
 export function isAccidentalTap(stroke: Stroke): boolean {
-  return getExtent(stroke) < MAX_TAP_EXTENT;
+  // The two ends rule out nearly every stroke without a pass over its points.
+  const ends = stroke.slice(0, 1).concat(stroke.slice(-1));
+  return getExtent(ends) < MAX_TAP_EXTENT && getExtent(stroke) < MAX_TAP_EXTENT;
 }
 
 function prepareStroke(stroke: Stroke, sourceIndex: number): PreparedStroke {

@@ -4,12 +4,18 @@ import { type PreparedStroke, prepareInk } from './ink';
 import type { ProgressResult, StrokeFailure } from './results';
 import { getTemplatesByJamo, type Template, type TemplateStroke } from './templates';
 
-/** Checks one stroke at its pen-up. later holds the strokes of the character after expected. */
-export type StrokeCheck = (
+/**
+ * Checks one stroke at its pen-up. later holds the strokes of the character after expected. Returns
+ * null for a pass, else a function that names the cause: a correct stroke also fails the jamo's other
+ * forms, and diagnosing those failures would be wasted work.
+ */
+type StrokeCheck = (
   ink: PreparedStroke,
   expected: TemplateStroke,
   later: TemplateStroke[],
-) => StrokeFailure | null;
+) => Diagnosis | null;
+
+export type Diagnosis = () => StrokeFailure;
 
 /** The strokes of one jamo, and the templates whose every stroke they passed. */
 export interface WrittenJamo {
@@ -17,7 +23,7 @@ export interface WrittenJamo {
   templates: Template[];
 }
 
-export interface Progress {
+interface Progress {
   result: ProgressResult;
   writtenJamo: WrittenJamo[];
 }
@@ -25,8 +31,8 @@ export interface Progress {
 interface TemplateMatch {
   template: Template;
   passedCount: number;
-  /** Why the stroke at passedCount failed; null if the ink or the template ends there. */
-  cause: StrokeFailure | null;
+  /** For the stroke at passedCount; null if the ink or the template ends there. */
+  getCause: Diagnosis | null;
 }
 
 export function createFailure(
@@ -51,19 +57,19 @@ function matchTemplate(
   const remaining = template.concat(laterJamoStrokes);
   const strokeCount = Math.min(ink.length, template.length);
   for (let index = 0; index < strokeCount; index++) {
-    const cause = checkStroke(ink[index], remaining[index], remaining.slice(index + 1));
-    if (cause) return { template, passedCount: index, cause };
+    const getCause = checkStroke(ink[index], remaining[index], remaining.slice(index + 1));
+    if (getCause) return { template, passedCount: index, getCause };
   }
-  return { template, passedCount: strokeCount, cause: null };
+  return { template, passedCount: strokeCount, getCause: null };
 }
 
 /** Returns the result against the template that ink followed longest. */
 function getIncompleteResult(ink: PreparedStroke[], matches: TemplateMatch[]): ProgressResult {
-  const { template, passedCount, cause } = matches.reduce((best, match) =>
+  const { template, passedCount, getCause } = matches.reduce((best, match) =>
     match.passedCount > best.passedCount ? match : best,
   );
-  return cause
-    ? createFailure(cause, ink[passedCount], template[passedCount])
+  return getCause
+    ? createFailure(getCause(), ink[passedCount], template[passedCount])
     : { status: 'pending', nextGuideIndex: template[passedCount].guideIndex };
 }
 

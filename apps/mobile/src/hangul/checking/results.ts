@@ -7,7 +7,7 @@
  */
 export type StrokeFailure = 'direction' | 'order' | 'start' | 'shape';
 
-export interface FailureDetails {
+interface FailureDetails {
   cause: StrokeFailure;
   /** The index in the strokes argument of the stroke to mark; strokes.length if one is missing. */
   failedStrokeIndex: number;

@@ -1,8 +1,8 @@
 import type { Stroke } from '../geometry';
 import { diagnoseDirectionMismatch } from './diagnosis';
 import type { PreparedStroke } from './ink';
-import { checkProgress } from './progress';
-import type { ProgressResult, StrokeFailure } from './results';
+import { checkProgress, type Diagnosis } from './progress';
+import type { ProgressResult } from './results';
 import { findPositionFailure, getMeanDistance, matchesDirection, matchesStart } from './strokeRule';
 import { pairStroke, type TemplateStroke } from './templates';
 
@@ -13,6 +13,8 @@ function isNearerStroke(
 ): boolean {
   const pair = pairStroke(ink, candidate);
   return (
+    // The cheapest part of the rule goes first, because it rules out most candidates.
+    matchesStart(pair) &&
     getMeanDistance(pair) < expectedDistance &&
     matchesDirection(pair) &&
     findPositionFailure(pair) === null
@@ -23,14 +25,17 @@ function checkTracedStroke(
   ink: PreparedStroke,
   expected: TemplateStroke,
   later: TemplateStroke[],
-): StrokeFailure | null {
+): Diagnosis | null {
   const pair = pairStroke(ink, expected);
   const distance = getMeanDistance(pair);
-  const isLaterStroke = later.some((candidate) => isNearerStroke(ink, candidate, distance));
-  if (!matchesDirection(pair)) return diagnoseDirectionMismatch(ink, expected, isLaterStroke);
-  if (isLaterStroke) return 'order';
+  const isLaterStroke = (): boolean =>
+    later.some((candidate) => isNearerStroke(ink, candidate, distance));
+  if (!matchesDirection(pair))
+    return () => diagnoseDirectionMismatch(ink, expected, isLaterStroke());
+  if (isLaterStroke()) return () => 'order';
   // The start dot is visible here, so an entry hook must also begin near it.
-  return matchesStart({ ...pair, stroke: ink.points }) ? findPositionFailure(pair) : 'start';
+  const cause = matchesStart({ ...pair, stroke: ink.points }) ? findPositionFailure(pair) : 'start';
+  return cause ? () => cause : null;
 }
 
 /**

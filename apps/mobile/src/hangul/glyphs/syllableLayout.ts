@@ -14,7 +14,7 @@ import {
   type VowelShape,
 } from './vowels';
 
-export interface SyllableLayout {
+interface SyllableLayout {
   initialSlot: Box;
   vowelPlacement: VowelPlacement;
   finalSlot: Box;

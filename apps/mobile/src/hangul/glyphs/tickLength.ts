@@ -1,15 +1,15 @@
-import type { Box, Point } from '../geometry';
+import { type Box, getBounds, type Point } from '../geometry';
 import { type GlyphStroke, samplePoints } from './form';
 
 /** The distance that a tick keeps from the centre line of a consonant. */
 const TICK_CLEARANCE = 0.076;
 
-function isNearSegment(box: Box, start: Point, end: Point): boolean {
+function isNearBox(first: Box, second: Box): boolean {
   return (
-    box.left - TICK_CLEARANCE < Math.max(start.x, end.x) &&
-    box.right + TICK_CLEARANCE > Math.min(start.x, end.x) &&
-    box.top - TICK_CLEARANCE < Math.max(start.y, end.y) &&
-    box.bottom + TICK_CLEARANCE > Math.min(start.y, end.y)
+    first.left - TICK_CLEARANCE < second.right &&
+    first.right + TICK_CLEARANCE > second.left &&
+    first.top - TICK_CLEARANCE < second.bottom &&
+    first.bottom + TICK_CLEARANCE > second.top
   );
 }
 
@@ -23,17 +23,22 @@ export function getTickLength(
   maxLength: number,
   obstacles: GlyphStroke[],
 ): number {
+  const ends = anchors.map(({ x, y }) => ({
+    x: x + direction.x * maxLength,
+    y: y + direction.y * maxLength,
+  }));
+  const tickBounds = getBounds(anchors.concat(ends));
+  const obstaclePoints = obstacles
+    .filter(({ box }) => isNearBox(box, tickBounds))
+    .flatMap(samplePoints);
   let length = maxLength;
   for (const anchor of anchors) {
-    const end = { x: anchor.x + direction.x * length, y: anchor.y + direction.y * length };
-    for (const obstacle of obstacles.filter(({ box }) => isNearSegment(box, anchor, end))) {
-      for (const { x, y } of samplePoints(obstacle)) {
-        const across = (x - anchor.x) * direction.y - (y - anchor.y) * direction.x;
-        if (across <= -TICK_CLEARANCE || across >= TICK_CLEARANCE) continue;
-        const along = (x - anchor.x) * direction.x + (y - anchor.y) * direction.y;
-        if (along > 0)
-          length = Math.min(length, along - Math.sqrt(TICK_CLEARANCE ** 2 - across ** 2));
-      }
+    for (const { x, y } of obstaclePoints) {
+      const across = (x - anchor.x) * direction.y - (y - anchor.y) * direction.x;
+      if (across <= -TICK_CLEARANCE || across >= TICK_CLEARANCE) continue;
+      const along = (x - anchor.x) * direction.x + (y - anchor.y) * direction.y;
+      if (along > 0)
+        length = Math.min(length, along - Math.sqrt(TICK_CLEARANCE ** 2 - across ** 2));
     }
   }
   return length;

@@ -90,17 +90,20 @@ function getTickPositions(tickCount: number, center: number, spacing: number): n
   return Array.from({ length: tickCount }, (_, index) => first + index * spacing);
 }
 
-function drawBarPart(bar: BarPlacement, slope: number, obstacles: GlyphStroke[]): Form {
-  const { type, left, right, y, tickCount, tickCenterX, tickSpacing, maxTickLength } = bar;
-  const barStroke = createLine(
+function drawBar({ left, right, y, tickCenterX }: BarPlacement, slope: number): GlyphStroke {
+  return createLine(
     { x: left, y: y + slope * (left - tickCenterX) },
     { x: right, y: y + slope * (right - tickCenterX) },
   );
+}
+
+function drawBarTicks(bar: BarPlacement, obstacles: GlyphStroke[]): GlyphStroke[] {
+  const { type, y, tickCount, tickCenterX, tickSpacing, maxTickLength } = bar;
   const anchors = getTickPositions(tickCount, tickCenterX, tickSpacing).map((x) => ({ x, y }));
   const tickLength = getTickLength(anchors, type === 'ㅗ' ? UP : DOWN, maxTickLength, obstacles);
   return type === 'ㅗ'
-    ? [...anchors.map((end) => createLine({ x: end.x, y: y - tickLength }, end)), barStroke]
-    : [barStroke, ...anchors.map((start) => createLine(start, { x: start.x, y: y + tickLength }))];
+    ? anchors.map((end) => createLine({ x: end.x, y: y - tickLength }, end))
+    : anchors.map((start) => createLine(start, { x: start.x, y: y + tickLength }));
 }
 
 function drawStems({ columns, top, bottom }: StemPlacement): Form {
@@ -133,10 +136,13 @@ function drawBarForms(
   stem: StemPlacement | undefined,
   obstacles: GlyphStroke[],
 ): Form[] {
-  const levelForm = drawBarPart(bar, 0, obstacles);
+  const ticks = drawBarTicks(bar, obstacles);
+  const addTicks = (barStroke: GlyphStroke): Form =>
+    bar.type === 'ㅗ' ? [...ticks, barStroke] : [barStroke, ...ticks];
+  const levelForm = addTicks(drawBar(bar, 0));
   if (!stem) return [levelForm];
   const right = stem.type === 'ㅓ' || stem.type === 'ㅔ' ? bar.right : stem.columns[0];
-  return [levelForm, drawBarPart({ ...bar, right }, RISING_BAR_SLOPE, obstacles)];
+  return [levelForm, addTicks(drawBar({ ...bar, right }, RISING_BAR_SLOPE))];
 }
 
 /** Returns the forms of a vowel. Its ticks stop short of obstacles, the consonants' strokes. */

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { getBounds, interpolate, type Point } from '../geometry';
 
-export interface Distortion {
+interface Distortion {
   scaleX: number;
   scaleY: number;
   shiftX: number;
