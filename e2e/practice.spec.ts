@@ -1,5 +1,15 @@
-import { expect } from './support';
+import { drawStrokes, expect } from './support';
 import { createPracticeCard, test } from './support/handwriting';
+import { distortStrokes } from '../apps/mobile/src/hangul/testing/distortion';
+import { traceGuide } from '../apps/mobile/src/hangul/testing/strokes';
+
+const FINGER_JITTER = [
+  { x: 0.008, y: -0.006 },
+  { x: 0.01, y: 0.007 },
+  { x: -0.002, y: 0.01 },
+  { x: -0.01, y: 0.002 },
+  { x: -0.006, y: -0.009 },
+];
 
 test('writes 한 offline with the pointer, from watching to the review queue', async ({
   app,
@@ -18,6 +28,25 @@ test('writes 한 offline with the pointer, from watching to the review queue', a
 
   await expect(page.getByText('Practised', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Review: 3 due' })).toBeVisible();
+});
+
+test('accepts small, slanted and unsteady writing from memory', async ({ app, handwriting }) => {
+  await app.open({ cards: [createPracticeCard({ koreanText: '랑' })] });
+  await handwriting.openCard();
+  await handwriting.pressButton('practice:overview.start');
+  await handwriting.selectBlankStage();
+  const strokes = distortStrokes(traceGuide('랑'), {
+    scaleX: 0.6,
+    scaleY: 0.75,
+    shiftX: -0.1,
+    shiftY: 0.08,
+    rotationDegrees: -8,
+    jitter: FINGER_JITTER,
+  });
+
+  await drawStrokes(handwriting.canvas, strokes);
+
+  await handwriting.expectMessage('practice:prompts.blankRepeat');
 });
 
 test('shows the ink of a stroke before the pen lifts', async ({ app, page, handwriting }) => {

@@ -17,7 +17,7 @@ export const STROKE_NUMBER_RADIUS = 0.044;
 const RADIUS = STROKE_NUMBER_RADIUS * INK_BOX_SIZE;
 const FONT_SIZE = RADIUS * 1.25;
 /** Separates the dot from a replayed or failed stroke, which has a similar colour. */
-const RING_WIDTH = 8;
+const RING_WIDTH = 6;
 
 /** The numbered start dot of a stroke, for an SVG whose coordinates are INK_BOX_SIZE units. */
 export function StrokeNumber({ order, center }: Props): ReactNode {

@@ -13,7 +13,7 @@ export const REQUIRED_PASS_COUNT = 2;
 /** A hint and a way on are offered from this many misses. */
 export const HELP_MISS_COUNT = 3;
 
-export type LessonStage = (typeof LESSON_STAGES)[number];
+type LessonStage = (typeof LESSON_STAGES)[number];
 
 /** The state of learning one syllable or jamo. */
 export interface Lesson {

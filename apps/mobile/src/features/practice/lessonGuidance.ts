@@ -3,7 +3,7 @@ import { HELP_MISS_COUNT, isLessonCompleted, type Lesson } from './lesson';
 export type LessonAction =
   'replay' | 'trace' | 'clear' | 'retry' | 'rewrite' | 'hint' | 'defer' | 'next';
 
-export type LessonPrompt =
+type LessonPrompt =
   | 'watch'
   | 'traceStart'
   | 'traceNext'

@@ -48,12 +48,13 @@ function createHead(previous: Point, tip: Point): Point[] {
 export function getStrokeArrow(stroke: GuideStroke, maxLength = Infinity): StrokeArrow {
   const points = getArrowPoints(stroke);
   const isLoop = getDistance(stroke.start, stroke.end) < stroke.length / 4;
+  const endIndex = Math.min(points.length - 1, getPointIndex(maxLength));
   const tipIndexes = (isLoop ? LOOP_HEAD_FRACTIONS : [1]).map((fraction) =>
-    Math.min(Math.round(fraction * (points.length - 1)), getPointIndex(maxLength)),
+    Math.min(Math.round(fraction * (points.length - 1)), endIndex),
   );
 
   return {
-    shaft: points.slice(getPointIndex(SHAFT_START_LENGTH), Math.max(...tipIndexes) + 1),
+    shaft: points.slice(getPointIndex(SHAFT_START_LENGTH), endIndex + 1),
     heads: [...new Set(tipIndexes)].map((index) => createHead(points[index - 1], points[index])),
   };
 }

@@ -15,11 +15,11 @@ const syllableProgressSchema = z.object({
   ink: z.array(inkStrokeSchema),
 });
 
-export type SyllableProgress = z.infer<typeof syllableProgressSchema>;
+type SyllableProgress = z.infer<typeof syllableProgressSchema>;
 /** Null for a syllable that has never passed, undefined for one that is not loaded. */
 export type ProgressBySyllable = Partial<Record<string, SyllableProgress | null>>;
 
-export interface SyllableProgressState {
+interface SyllableProgressState {
   syllables: ProgressBySyllable;
   /** Reads the syllables of text that are not loaded yet, and returns the updated syllables. */
   loadSyllables(text: string): Promise<ProgressBySyllable>;

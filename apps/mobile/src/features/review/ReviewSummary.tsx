@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ReviewHeader } from './ReviewHeader';
 import { ReviewResultRow } from './ReviewResultRow';
@@ -19,7 +20,11 @@ export function ReviewSummary({ jamoList }: { jamoList: string[] }): ReactNode {
   useAnnouncement(t('summary.title'));
 
   return (
-    <Screen header={<ReviewHeader />} footer={<Button label={t('common:done')} onPress={goBack} />}>
+    <Screen
+      contentStyle={styles.content}
+      header={<ReviewHeader />}
+      footer={<Button label={t('common:done')} onPress={goBack} />}
+    >
       <MascotIntroduction
         pose="cheering"
         stickerIds={['star', 'heart']}
@@ -34,3 +39,7 @@ export function ReviewSummary({ jamoList }: { jamoList: string[] }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+});

@@ -11,7 +11,7 @@ export interface Question {
   isWriting: boolean;
 }
 
-export type AutomaticRating = Exclude<Rating, 'hard'>;
+type AutomaticRating = Exclude<Rating, 'hard'>;
 
 const MAX_FAILURE_COUNT = 2;
 

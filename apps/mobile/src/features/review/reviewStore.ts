@@ -13,7 +13,7 @@ import { createStoreContext } from '../../services/context';
 import type { Services } from '../../services/services';
 import type { Persistence } from '../../storage/persistence';
 
-export interface ReviewState {
+interface ReviewState {
   /** The review queue, by jamo. */
   items: Record<string, ReviewItem>;
   /** Adds each jamo that is not in the queue. An item that is already there keeps its schedule. */

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { KoreanText } from '../../../components/KoreanText';
@@ -27,6 +28,7 @@ export function CopyFinished({ cardId, header, onRestart }: Props): ReactNode {
 
   return (
     <Screen
+      contentStyle={styles.content}
       header={header}
       footer={
         <>
@@ -47,3 +49,7 @@ export function CopyFinished({ cardId, header, onRestart }: Props): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+});

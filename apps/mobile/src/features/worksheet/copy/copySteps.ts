@@ -15,7 +15,7 @@ export interface CopyStep {
 
 export const copyPositionSchema = z.object({ stepIndex: z.int().nonnegative(), text: z.string() });
 
-export type CopyPosition = z.infer<typeof copyPositionSchema>;
+type CopyPosition = z.infer<typeof copyPositionSchema>;
 
 const MAX_ROW_COUNT = 3;
 /** About 13 Latin letters. A longer name continues in another row. */

@@ -3,7 +3,7 @@ import { clamp } from '../../../hangul/geometry';
 import { splitChunks } from '../chunks';
 import { estimateTextWidth, fitFontSize } from '../textWidth';
 
-export interface WordGridLayout {
+interface WordGridLayout {
   /** The side of one square, in points. */
   cellSize: number;
   rows: string[][];

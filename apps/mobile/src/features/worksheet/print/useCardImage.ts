@@ -3,7 +3,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useCardExport } from '../../card-maker/export/useCardExport';
 import type { CardImage } from '../sheets/cardSheet';
 
-export interface CardImageState {
+interface CardImageState {
   /** Undefined until an export has succeeded. */
   image: CardImage | undefined;
   hasFailed: boolean;

@@ -4,7 +4,7 @@ import type { PrintDocument } from '../../../services/printing';
 import { useServices } from '../../../services/services';
 import { useTrackEvent } from '../../analytics/analyticsStore';
 
-export type PrintAction = 'print' | 'share';
+type PrintAction = 'print' | 'share';
 
 interface PrintJob {
   runningAction: PrintAction | undefined;

@@ -16,13 +16,13 @@ export interface TextStyle {
   isBold?: boolean;
 }
 
-export interface LineStyle {
+interface LineStyle {
   color: string;
   width: number;
   dashArray?: string;
 }
 
-export interface StickerPlacement {
+interface StickerPlacement {
   centerX: number;
   centerY: number;
   size: number;

@@ -13,7 +13,7 @@ export interface PlacedSegment {
   width: number;
 }
 
-export interface TracingLayout {
+interface TracingLayout {
   /** The side of a syllable's square, in millimetres. */
   glyphSize: number;
   /** The number of ruled lines on each page. */
