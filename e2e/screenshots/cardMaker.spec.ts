@@ -8,14 +8,8 @@ import {
   SHORT_CARD,
 } from '../../apps/mobile/test/cardMakerFixtures';
 import { createConcertPhoto } from '../../apps/mobile/test/createConcertPhoto';
-import {
-  type AppInstall,
-  createCard,
-  expect,
-  type Seed,
-  type SeedCard,
-  test as baseTest,
-} from '../support';
+import { expect, test as baseTest } from '../support';
+import { openCardMaker } from '../support/cardMaker';
 
 const INK_DESIGN = { ...TEMPLATES.cake, textMode: 'ink' };
 
@@ -31,11 +25,6 @@ const test = baseTest.extend<{
         .click(),
     ),
 });
-
-async function openCardMaker(app: AppInstall, fields: Partial<SeedCard> = {}, seed: Seed = {}) {
-  await app.open({ cards: [createCard({ ...SHORT_CARD, ...fields })], ...seed });
-  await app.page.getByText(SHORT_CARD.title).click();
-}
 
 test('card maker: layout, background and stickers', async ({
   app,

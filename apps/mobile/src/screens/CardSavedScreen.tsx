@@ -1,7 +1,7 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
@@ -12,22 +12,13 @@ import { useAnnouncement } from '../components/useAnnouncement';
 import { SavedCardCelebration } from '../features/card-maker/export/SavedCardCelebration';
 import { useCardDelivery } from '../features/card-maker/export/useCardDelivery';
 import { PaperButton } from '../features/worksheet/PaperButton';
-import { sizes, spacing } from '../theme';
-
-/** The card's largest size, as shares of the content width and the window height. */
-const CARD_WIDTH_SHARE = 0.62;
-const CARD_HEIGHT_SHARE = 0.42;
+import { spacing } from '../theme';
 
 export function CardSavedScreen({ route }: StaticScreenProps<{ cardId: string }>): ReactNode {
   const { cardId } = route.params;
   const { t } = useTranslation(['cardMaker', 'common']);
   const navigation = useNavigation();
-  const window = useWindowDimensions();
   const { exportView, activeMethod, deliverCard } = useCardDelivery(cardId);
-  const cardBounds = {
-    width: Math.min(window.width, sizes.maxContentWidth) * CARD_WIDTH_SHARE,
-    height: window.height * CARD_HEIGHT_SHARE,
-  };
   useAnnouncement(t('saved.title'));
 
   return (
@@ -53,7 +44,7 @@ export function CardSavedScreen({ route }: StaticScreenProps<{ cardId: string }>
         </>
       }
     >
-      <SavedCardCelebration cardId={cardId} bounds={cardBounds} />
+      <SavedCardCelebration cardId={cardId} />
       <AppText role="heading" variant="display" isCentered style={styles.title}>
         {t('saved.title')}
       </AppText>

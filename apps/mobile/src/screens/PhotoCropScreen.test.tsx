@@ -52,7 +52,7 @@ it('pans with an accessibility action', async () => {
 it('changes the shape', async () => {
   const { pressControl, readCrop } = await renderCropScreen();
 
-  await pressControl('tab', 'Tall');
+  await pressControl('radio', 'Tall');
   await pressControl('button', 'Done');
 
   expect(await readCrop()).toEqual({ x: 175, y: 0, w: 450, h: 600 });

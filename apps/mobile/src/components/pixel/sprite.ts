@@ -5,13 +5,13 @@ export interface Sprite {
 }
 
 /** All the pixels of one colour, as SVG path data. */
-export interface SpritePath {
+interface SpritePath {
   color: string;
   path: string;
 }
 
 /** The position of a sprite's top left corner and the side of one pixel, in SVG units. */
-export interface SpritePlacement {
+interface SpritePlacement {
   x: number;
   y: number;
   pixelSize: number;

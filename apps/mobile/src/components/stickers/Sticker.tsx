@@ -4,6 +4,7 @@ import Svg from 'react-native-svg';
 
 import { ShapeGroup } from './ShapeGroup';
 import { getStickerShapes, type StickerId } from './stickerCatalog';
+import { ltrStyle } from '../../theme';
 
 interface StickerProps {
   stickerId: StickerId;
@@ -11,14 +12,24 @@ interface StickerProps {
   size: number;
 }
 
-/** The artwork's 100 × 100 box, with a margin for the die-cut border and its shadow. */
-const VIEW_BOX = '-8 -8 116 116';
+/** Room around the artwork's 100 × 100 box for the die-cut border and its shadow. */
+const MARGIN = 8;
+export const VIEW_BOX_SIZE = 100 + 2 * MARGIN;
 
 /** Draws a sticker. It is hidden from screen readers: the control around it has the label. */
 export const Sticker = memo(function Sticker({ stickerId, size }: StickerProps): ReactElement {
+  // react-native-svg truncates a fractional size, so the canvas is rounded up and its view box
+  // grows by the same factor.
+  const canvasSize = Math.ceil(size);
+  const viewBoxSize = size > 0 ? (VIEW_BOX_SIZE * canvasSize) / size : VIEW_BOX_SIZE;
+
   return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox={VIEW_BOX}>
+    <View aria-hidden style={[ltrStyle, { width: size, height: size }]}>
+      <Svg
+        width={canvasSize}
+        height={canvasSize}
+        viewBox={`${-MARGIN} ${-MARGIN} ${viewBoxSize} ${viewBoxSize}`}
+      >
         <ShapeGroup shapes={getStickerShapes(stickerId)} />
       </Svg>
     </View>

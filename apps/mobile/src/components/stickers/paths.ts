@@ -5,7 +5,7 @@
 
 export type Point = readonly [x: number, y: number];
 
-export interface PathTransform {
+interface PathTransform {
   x?: number;
   y?: number;
   scale?: number;

@@ -25,9 +25,9 @@ const ARTWORK = {
 /** Card designs store these ids, so an id must never be renamed or removed. */
 export type StickerId = keyof typeof ARTWORK;
 
-export type StickerPackId = 'love' | 'birthday' | 'concert' | 'tape' | 'words' | 'mascot';
+type StickerPackId = 'love' | 'birthday' | 'concert' | 'tape' | 'words' | 'mascot';
 
-export interface StickerPack {
+interface StickerPack {
   id: StickerPackId;
   stickerIds: readonly StickerId[];
 }

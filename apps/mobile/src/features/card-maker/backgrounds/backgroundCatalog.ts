@@ -64,8 +64,8 @@ const PATTERNS = {
   plaid: { baseColor: SOLID_COLORS.cream, drawShapes: drawPlaid },
 } satisfies Record<string, Pattern>;
 
-export type SolidBackgroundId = keyof typeof SOLID_COLORS;
-export type PatternBackgroundId = keyof typeof PATTERNS;
+type SolidBackgroundId = keyof typeof SOLID_COLORS;
+type PatternBackgroundId = keyof typeof PATTERNS;
 
 /** Card designs store these ids, so an id must never be renamed or removed. */
 export type BackgroundId = SolidBackgroundId | PatternBackgroundId;

@@ -16,12 +16,13 @@ import {
   PHOTO_FILE_NAME,
 } from '../../../../test/cardMakerFixtures';
 
+const PLACEMENT = { x: 0.5, y: 0.5, scale: 0.2, rotation: 0 };
 const PHOTO_SIZE = { width: 1536, height: 2048 };
 
 const getIds = (design) => design.stickers.map(({ id }) => id);
 
 it('gives a new sticker an id that no other sticker has', () => {
-  const design = addSticker(removeLayer(createStickerDesign(3), 0), 'star');
+  const design = addSticker(removeLayer(createStickerDesign(3), 0), 'star', PLACEMENT);
 
   expect(getIds(design)).toEqual([1, 2, 3]);
 });
@@ -29,7 +30,7 @@ it('gives a new sticker an id that no other sticker has', () => {
 it('adds no sticker beyond the limit', () => {
   const design = createStickerDesign(MAX_STICKER_COUNT);
 
-  expect(addSticker(design, 'star')).toBe(design);
+  expect(addSticker(design, 'star', PLACEMENT)).toBe(design);
 });
 
 it('brings a sticker to the front', () => {
@@ -61,11 +62,11 @@ it('crops a first photo to its centred square', () => {
   expect(photoCrop).toEqual({ x: 0, y: 256, w: 1536, h: 1536 });
 });
 
-it("replaces the template's stand-in sticker with the photo", () => {
+it("replaces the template's placeholder sticker with the photo", () => {
   expect(getIds(setPhoto(TEMPLATES.cake, PHOTO_FILE_NAME, PHOTO_SIZE))).toEqual([1, 2, 3, 4]);
 });
 
-it('keeps a stand-in sticker that the user has moved', () => {
+it('keeps a placeholder sticker that the user has moved', () => {
   const design = moveLayer(TEMPLATES.cake, 0, 0, 0.5);
 
   expect(getIds(setPhoto(design, PHOTO_FILE_NAME, PHOTO_SIZE))).toContain(0);

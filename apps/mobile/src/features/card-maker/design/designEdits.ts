@@ -1,4 +1,4 @@
-import type { CardDesign, PlacedSticker } from './cardDesign';
+import type { CardDesign, PlacedSticker, Placement } from './cardDesign';
 import { getCardHeight } from './formats';
 import { constrainFrame, scaleFrame } from './frameRules';
 import { type Frame, getLayers, type LayerId, setLayerFrame } from './layers';
@@ -9,15 +9,6 @@ import { getCenteredCrop } from '../photo/cropRules';
 
 export const MAX_STICKER_COUNT = 50;
 
-/** New stickers take these in turn, so that none hides the one before it. */
-const DROP_PLACEMENTS = [
-  { x: 0.5, y: 0.5, rotation: 0 },
-  { x: 0.63, y: 0.42, rotation: 8 },
-  { x: 0.37, y: 0.58, rotation: -8 },
-  { x: 0.63, y: 0.58, rotation: 5 },
-  { x: 0.37, y: 0.42, rotation: -5 },
-];
-const DROP_SCALE = 0.26;
 const DUPLICATE_OFFSET = 0.07;
 
 export function isStickerLimitReached(design: CardDesign): boolean {
@@ -34,14 +25,16 @@ function appendSticker(design: CardDesign, sticker: PlacedSticker): CardDesign {
     : { ...design, stickers: [...design.stickers, sticker] };
 }
 
-export function addSticker(design: CardDesign, stickerId: StickerId): CardDesign {
-  const id = getNextStickerId(design);
-  const placement = DROP_PLACEMENTS[id % DROP_PLACEMENTS.length];
-  return appendSticker(design, { id, stickerId, ...placement, scale: DROP_SCALE });
+export function addSticker(
+  design: CardDesign,
+  stickerId: StickerId,
+  placement: Placement,
+): CardDesign {
+  return appendSticker(design, { id: getNextStickerId(design), stickerId, ...placement });
 }
 
 /** Applies transform to the frame of a layer, within the limits of constrainFrame. */
-export function transformLayer(
+function transformLayer(
   design: CardDesign,
   layerId: LayerId,
   transform: (frame: Frame) => Frame,
@@ -104,7 +97,7 @@ export function removeLayer(design: CardDesign, layerId: LayerId): CardDesign {
 }
 
 /** A template fills the photo's position with a sticker. A sticker that the user moved stays. */
-function removePhotoStandIn(design: CardDesign): CardDesign {
+function removePhotoPlaceholder(design: CardDesign): CardDesign {
   const { x, y } = design.photoPlacement;
   return {
     ...design,
@@ -121,7 +114,7 @@ export function setPhoto(
   const aspectRatio = design.photoCrop ? design.photoCrop.w / design.photoCrop.h : 1;
   const photoSize = { width, height };
   return {
-    ...(design.photoUri ? design : removePhotoStandIn(design)),
+    ...(design.photoUri ? design : removePhotoPlaceholder(design)),
     photoUri,
     photoSize,
     photoCrop: getCenteredCrop(photoSize, aspectRatio),
@@ -134,5 +127,5 @@ export function applyTemplate(
   templateId: TemplateId,
 ): CardDesign {
   const design = { ...TEMPLATES[templateId], format, textMode, photoUri, photoSize, photoCrop };
-  return photoUri ? removePhotoStandIn(design) : design;
+  return photoUri ? removePhotoPlaceholder(design) : design;
 }

@@ -27,7 +27,7 @@ function getScaleUnit(format: CardFormat): number {
   return Math.min(1, getCardHeight(format) / getCardHeight('portrait'));
 }
 
-function getSquareFrame({ x, y, scale, rotation }: Placement, format: CardFormat): Frame {
+export function getSquareFrame({ x, y, scale, rotation }: Placement, format: CardFormat): Frame {
   const side = scale * getScaleUnit(format);
   return { x, y: y * getCardHeight(format), width: side, height: side, rotation };
 }

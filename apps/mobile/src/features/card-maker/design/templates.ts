@@ -6,8 +6,8 @@ type StickerRow = [stickerId: StickerId, x: number, y: number, scale: number, ro
 type TemplateStyle = Pick<CardDesign, 'backgroundId' | 'paperId'> & Partial<CardDesign>;
 
 const LOWER_TEXT_BOX = { x: 0.5, y: 0.615, w: 0.85, h: 0.65, size: 0.088 };
-const UPPER_TEXT_BOX = { ...LOWER_TEXT_BOX, y: 0.39 };
-const PHOTO_SCALE = 0.39;
+const UPPER_TEXT_BOX = { ...LOWER_TEXT_BOX, y: 0.385, h: 0.64 };
+const PHOTO_SCALE = 0.37;
 
 /** A photo takes the position of the first sticker of stickerRows, and replaces it. */
 function createTemplate(style: TemplateStyle, stickerRows: StickerRow[]): CardDesign {
@@ -75,7 +75,7 @@ export const TEMPLATES = {
       photoFrameId: 'border',
     },
     [
-      ['cassette', 0.27, 0.185, 0.37, -6],
+      ['cassette', 0.27, 0.18, 0.37, -6],
       ['word-amazing', 0.59, 0.13, 0.23, 8],
       ['mascot-headphones', 0.82, 0.215, 0.28, 5],
       ['lightning', 0.1, 0.925, 0.17, -8],
@@ -87,7 +87,7 @@ export const TEMPLATES = {
       ['ticket', 0.73, 0.815, 0.35, 7],
       ['light-stick', 0.17, 0.82, 0.33, -14],
       ['word-best', 0.41, 0.845, 0.23, -4],
-      ['tape-yellow', 0.5, 0.063, 0.3, 16],
+      ['tape-yellow', 0.5, 0.056, 0.3, 16],
       ['sparkle', 0.91, 0.07, 0.13, 0],
     ],
   ),
@@ -112,7 +112,7 @@ export const TEMPLATES = {
       ['word-thanks', 0.72, 0.815, 0.33, 6],
       ['bouquet', 0.23, 0.815, 0.38, -12],
       ['clover', 0.47, 0.885, 0.14, 10],
-      ['tape-gingham', 0.5, 0.063, 0.3, 20],
+      ['tape-gingham', 0.5, 0.056, 0.3, 20],
     ],
   ),
   lace: createTemplate(
@@ -137,7 +137,7 @@ export const TEMPLATES = {
       ['stamp-heart', 0.75, 0.18, 0.28, 5],
       ['mascot-letter', 0.22, 0.195, 0.3, -4],
       ['cloud', 0.47, 0.125, 0.17, 0],
-      ['wax-seal', 0.12, 0.92, 0.15, -10],
+      ['wax-seal', 0.11, 0.928, 0.15, -10],
     ],
   ),
   cherry: createTemplate(
@@ -152,7 +152,7 @@ export const TEMPLATES = {
       ['word-love', 0.28, 0.815, 0.34, -7],
       ['teddy-bear', 0.77, 0.815, 0.35, 7],
       ['two-hearts', 0.535, 0.87, 0.16, -6],
-      ['tape-hearts', 0.5, 0.063, 0.3, 15],
+      ['tape-hearts', 0.5, 0.056, 0.3, 15],
     ],
   ),
 } satisfies Record<string, CardDesign>;

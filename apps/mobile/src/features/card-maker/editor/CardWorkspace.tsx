@@ -7,7 +7,7 @@ import { useLayerEditing } from './useLayerEditing';
 
 /** The card above its tools. They share the selection. */
 export function CardWorkspace({ cardId, content, editor }: Omit<PanelProps, 'editing'>): ReactNode {
-  const editing = useLayerEditing(editor, content.design);
+  const editing = useLayerEditing(editor, content);
 
   return (
     <>

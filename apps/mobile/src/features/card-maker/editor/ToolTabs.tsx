@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   tools: { borderTopWidth: sizes.outlineWidth, borderTopColor: colors.outline },
   tabBar: {
     flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
     backgroundColor: colors.surface,

@@ -13,18 +13,21 @@ import {
   isStickerLimitReached,
   MAX_STICKER_COUNT,
 } from '../design/designEdits';
+import { findStickerPlacement } from '../design/freeSpace';
 import { type Frame, type LayerId, setLayerFrame } from '../design/layers';
+import type { CardContent } from '../renderer/cardContent';
 
 export interface LayerEditing {
   selectedId: LayerId | null;
   selectLayer(layerId: LayerId | null): void;
-  dropSticker(stickerId: StickerId): void;
+  insertSticker(stickerId: StickerId): void;
   performAction(layerId: LayerId, action: LayerAction): void;
   commitFrame(layerId: LayerId, frame: Frame): void;
 }
 
 /** Holds the selection, and applies the edits that can change it. */
-export function useLayerEditing(editor: CardEditor, design: CardDesign): LayerEditing {
+export function useLayerEditing(editor: CardEditor, content: CardContent): LayerEditing {
+  const { design } = content;
   const { t } = useTranslation('cardMaker');
   const { haptics } = useServices();
   const showToast = useToast();
@@ -43,7 +46,8 @@ export function useLayerEditing(editor: CardEditor, design: CardDesign): LayerEd
   return {
     selectedId,
     selectLayer,
-    dropSticker: (stickerId) => createSticker((current) => addSticker(current, stickerId)),
+    insertSticker: (stickerId) =>
+      createSticker((current) => addSticker(current, stickerId, findStickerPlacement(content))),
     commitFrame: (layerId, frame) =>
       editor.editDesign((current) => setLayerFrame(current, layerId, frame)),
     performAction(layerId, action) {

@@ -15,7 +15,7 @@ export interface ExportedCard extends PixelSize {
   uri: string;
 }
 
-export interface CardExport {
+interface CardExport {
   /** Mount this outside any scroll view. It takes no space, and is null between exports. */
   exportView: ReactNode;
   /** Rejects if the card cannot be drawn. Calls during an export share its result. */

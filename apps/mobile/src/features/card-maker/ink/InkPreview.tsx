@@ -41,6 +41,8 @@ export function InkPreview({ letter, cells, currentCharacter }: Props): ReactNod
   const placements = layout.lines.map(({ words }) =>
     words.flat().find(({ character }) => character === currentCharacter),
   );
+  const blankLineCount = Math.max(0, Math.floor(height / lineSpacing) - placements.length);
+  const ruledLines = [...placements, ...Array<undefined>(blankLineCount)];
   const visibleLineCount = Math.round(height / lineSpacing);
   const topLineIndex = placements.findIndex(Boolean) - Math.floor(visibleLineCount / 2);
   const scrollOffset = Math.max(0, topLineIndex) * lineSpacing;
@@ -58,8 +60,8 @@ export function InkPreview({ letter, cells, currentCharacter }: Props): ReactNod
       style={[ltrStyle, styles.paper]}
     >
       <ScrollView ref={scrollRef} onLayout={handleLayout} showsVerticalScrollIndicator={false}>
-        <View style={styles.lines}>
-          {placements.map((placement, lineIndex) => (
+        <View style={[styles.lines, { height: ruledLines.length * lineSpacing }]}>
+          {ruledLines.map((placement, lineIndex) => (
             <View
               key={lineIndex}
               style={[styles.rule, { top: lineIndex * lineSpacing, height: lineSpacing }]}

@@ -12,7 +12,6 @@ import { CellGuide } from './CellGuide';
 import { CellStrip } from './CellStrip';
 import { FillSheet } from './FillSheet';
 import { InkPreview } from './InkPreview';
-import { InkTool } from './InkTool';
 import { type InkWritingOptions, useInkWriting } from './useInkWriting';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -20,6 +19,7 @@ import { InkCanvas } from '../../../components/ink/InkCanvas';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { useLayoutSize } from '../../../components/useLayoutSize';
 import { sizes, spacing } from '../../../theme';
+import { ToolButton } from '../ToolButton';
 
 interface Props extends InkWritingOptions {
   onFinish(): void;
@@ -78,25 +78,27 @@ export function InkWriter({ onFinish, ...options }: Props): ReactNode {
         </View>
       </View>
       <View style={styles.tools}>
-        <InkTool
+        <ToolButton
           icon={isGuideVisible ? Eye : EyeOff}
           label={t('guide')}
-          isOn={isGuideVisible}
+          role="switch"
+          isChecked={isGuideVisible}
           onPress={() => setIsGuideVisible(!isGuideVisible)}
         />
-        <InkTool
+        <ToolButton
           icon={WandSparkles}
           label={t('fill.open')}
           isHighlighted={writing.practiceFillCount > 0}
           onPress={() => setIsFillSheetOpen(true)}
         />
-        <InkTool
+        <ToolButton
           icon={Undo2}
+          isDirectional
           label={t('undo')}
           disabled={strokes.length === 0}
           onPress={() => editStrokes((current) => current.slice(0, -1))}
         />
-        <InkTool
+        <ToolButton
           icon={Eraser}
           label={t('clear')}
           disabled={strokes.length === 0}

@@ -1,4 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
+import Image from 'lucide-react-native/icons/image';
+import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
+import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
+import Square from 'lucide-react-native/icons/square';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactNode, useState } from 'react';
@@ -19,10 +23,10 @@ import {
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { CropRectangle } from '../../../services/photoPicker';
 import { spacing } from '../../../theme';
 import type { CardPhoto } from '../renderer/cardContent';
+import { ToolButton } from '../ToolButton';
 
 interface Props {
   photo: CardPhoto;
@@ -30,6 +34,12 @@ interface Props {
 }
 
 const ZOOM_STEP = 1.25;
+const SHAPE_ICONS = {
+  square: Square,
+  tall: RectangleVertical,
+  wide: RectangleHorizontal,
+  original: Image,
+};
 
 export function CropEditor({ photo, onConfirm }: Props): ReactNode {
   const { t } = useTranslation(['cardMaker', 'common']);
@@ -65,11 +75,18 @@ export function CropEditor({ photo, onConfirm }: Props): ReactNode {
         </AppText>
         <IconButton icon={ZoomIn} label={t('crop.zoomIn')} onPress={() => zoomPhoto(ZOOM_STEP)} />
       </View>
-      <SegmentedControl
-        segments={CROP_SHAPES.map((value) => ({ value, label: t(`crop.shapes.${value}`) }))}
-        selectedValue={shape}
-        onSelect={selectShape}
-      />
+      <View role="radiogroup" style={styles.shapes}>
+        {CROP_SHAPES.map((value) => (
+          <ToolButton
+            key={value}
+            role="radio"
+            icon={SHAPE_ICONS[value]}
+            label={t(`crop.shapes.${value}`)}
+            isChecked={value === shape}
+            onPress={() => selectShape(value)}
+          />
+        ))}
+      </View>
       <Button
         icon={Check}
         label={t('common:done')}
@@ -82,7 +99,8 @@ export function CropEditor({ photo, onConfirm }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   editor: { flex: 1 },
-  zoomRow: { flexDirection: 'row', alignItems: 'center' },
+  zoomRow: { flexDirection: 'row', alignItems: 'center', marginVertical: spacing.xs },
   hint: { flex: 1 },
+  shapes: { flexDirection: 'row', gap: spacing.xs },
   button: { marginVertical: spacing.md },
 });

@@ -2,7 +2,7 @@ import type { Size } from '../../../components/useLayoutSize';
 import type { CropRectangle } from '../../../services/photoPicker';
 import type { PhotoFrameId } from '../design/cardDesign';
 
-export interface PhotoFrameLayout extends Size {
+interface PhotoFrameLayout extends Size {
   /** The part of the frame that shows the photo. */
   opening: Size & { left: number; top: number };
 }

@@ -20,7 +20,7 @@ interface Props extends Size {
 }
 
 /** Text is readable directly on these patterns. The others get a panel in their base colour. */
-const QUIET_PATTERN_IDS: BackgroundId[] = ['airmail', 'lace', 'grid'];
+const TEXT_SAFE_PATTERN_IDS: BackgroundId[] = ['airmail', 'lace', 'grid'];
 
 function createOutline(paperId: PaperId, size: Size, unit: number): string {
   if (paperId === 'scalloped') return createScallopedEdge(size, 5.5 * unit);
@@ -38,8 +38,9 @@ export function LetterPaper({
   ...size
 }: Props): ReactNode {
   const unit = cardWidth / 100;
-  const isBusy = getBackground(backgroundId).isPattern && !QUIET_PATTERN_IDS.includes(backgroundId);
-  const hasSheet = paperId !== 'none' || isBusy;
+  const needsPanel =
+    getBackground(backgroundId).isPattern && !TEXT_SAFE_PATTERN_IDS.includes(backgroundId);
+  const hasSheet = paperId !== 'none' || needsPanel;
   const hasBorder = hasSheet && paperId !== 'plain' && paperId !== 'ruled';
   const borderInset = (paperId === 'scalloped' ? 1.6 : 2.6) * unit;
   const outline = createOutline(paperId, size, unit);

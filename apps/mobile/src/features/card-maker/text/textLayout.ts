@@ -16,7 +16,7 @@ import type { InkCells } from '../ink/cardInk';
 import { getInkGlyph } from '../ink/inkGlyph';
 
 /** A character on its line. x and width are in units of the text size. */
-export interface PlacedCharacter {
+interface PlacedCharacter {
   character: LetterCharacter;
   x: number;
   width: number;

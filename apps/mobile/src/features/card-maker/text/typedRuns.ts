@@ -1,7 +1,7 @@
 import type { TextLine } from './textLayout';
 
 /** Adjacent characters of one word that have no ink. x is in units of the text size. */
-export interface TypedRun {
+interface TypedRun {
   text: string;
   x: number;
   isWritable: boolean;

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { OptionStrip } from './OptionStrip';
 import { OptionTile } from './OptionTile';
 import type { PanelProps } from './panelProps';
+import { PaperSample } from './PaperSample';
 import { SectionPicker } from './SectionPicker';
 import { Swatch, SWATCH_INSET } from './Swatch';
 import { usePanelMetrics } from './usePanelMetrics';
@@ -18,16 +19,14 @@ import {
 } from '../../backgrounds/backgroundCatalog';
 import { CardBackground } from '../../backgrounds/CardBackground';
 import { PAPER_IDS, type PaperId } from '../../design/cardDesign';
-import { LetterPaper } from '../../renderer/LetterPaper';
 
 const SECTIONS = ['patterns', 'colors', 'paper'] as const;
-/** A preview shows part of a larger card, so that motifs and edges stay recognizable. */
+/** A preview shows part of a larger card, so that motifs stay recognizable. */
 const PATTERN_ZOOM = 2;
-const PAPER_ZOOM = 3;
 
 export function BackgroundPanel({ content: { design }, editor }: PanelProps): ReactNode {
   const { t } = useTranslation(['cardMaker', 'backgrounds']);
-  const { rowCount, swatchSize, previewSize } = usePanelMetrics();
+  const { rowCount, swatchSize, previewSize, iconSize } = usePanelMetrics();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('patterns');
 
   function renderBackground(backgroundId: BackgroundId): ReactNode {
@@ -52,8 +51,15 @@ export function BackgroundPanel({ content: { design }, editor }: PanelProps): Re
     );
   }
 
+  function renderBackgrounds(backgroundIds: readonly BackgroundId[]): ReactNode {
+    return (
+      <OptionStrip rowCount={rowCount} initialIndex={backgroundIds.indexOf(design.backgroundId)}>
+        {backgroundIds.map(renderBackground)}
+      </OptionStrip>
+    );
+  }
+
   function renderPaper(paperId: PaperId): ReactNode {
-    const side = previewSize * 0.85;
     return (
       <OptionTile
         key={paperId}
@@ -62,19 +68,9 @@ export function BackgroundPanel({ content: { design }, editor }: PanelProps): Re
         onPress={() => editor.setDesignFields({ paperId })}
       >
         {paperId === 'none' ? (
-          <Icon icon={Ban} color="textMuted" size={28} />
+          <Icon icon={Ban} color="textMuted" size={iconSize} />
         ) : (
-          <View style={[ltrStyle, { width: side, height: side }]}>
-            <LetterPaper
-              paperId={paperId}
-              backgroundId={design.backgroundId}
-              width={side}
-              height={side}
-              cardWidth={side * PAPER_ZOOM}
-              lineColor={colors.text}
-              ruleOffsets={paperId === 'ruled' ? [0.3 * side, 0.5 * side, 0.7 * side] : []}
-            />
-          </View>
+          <PaperSample paperId={paperId} backgroundId={design.backgroundId} size={previewSize} />
         )}
       </OptionTile>
     );
@@ -88,11 +84,13 @@ export function BackgroundPanel({ content: { design }, editor }: PanelProps): Re
         getLabel={(value) => t(`backgroundSections.${value}`)}
         onSelect={setSection}
       />
-      <OptionStrip key={section} rowCount={section === 'paper' ? 1 : rowCount}>
-        {section === 'patterns' && PATTERN_BACKGROUND_IDS.map(renderBackground)}
-        {section === 'colors' && SOLID_BACKGROUND_IDS.map(renderBackground)}
-        {section === 'paper' && PAPER_IDS.map(renderPaper)}
-      </OptionStrip>
+      {section === 'patterns' && renderBackgrounds(PATTERN_BACKGROUND_IDS)}
+      {section === 'colors' && renderBackgrounds(SOLID_BACKGROUND_IDS)}
+      {section === 'paper' && (
+        <OptionStrip initialIndex={PAPER_IDS.indexOf(design.paperId)}>
+          {PAPER_IDS.map(renderPaper)}
+        </OptionStrip>
+      )}
     </>
   );
 }

@@ -22,7 +22,7 @@ export function PanelMessage({ stickerId, message, children }: Props): ReactNode
     <View style={styles.panel}>
       <ScrollView contentContainerStyle={styles.row}>
         <Sticker stickerId={stickerId} size={previewSize} />
-        <AppText variant={messageVariant} style={styles.message}>
+        <AppText variant={messageVariant} maxFontSizeMultiplier={1.2} style={styles.message}>
           {message}
         </AppText>
       </ScrollView>

@@ -108,7 +108,7 @@ export function PhotoPanel({
           />
         </OptionStrip>
       </View>
-      <OptionStrip>
+      <OptionStrip initialIndex={PHOTO_FRAME_IDS.indexOf(design.photoFrameId)}>
         {PHOTO_FRAME_IDS.map((photoFrameId) => (
           <OptionTile
             key={photoFrameId}

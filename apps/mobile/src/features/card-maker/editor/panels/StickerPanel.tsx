@@ -43,7 +43,7 @@ export function StickerPanel({ content: { design }, editing }: PanelProps): Reac
             label={t(`stickers:names.${stickerId}`)}
             width={swatchSize}
             height={swatchSize}
-            onPress={() => editing.dropSticker(stickerId)}
+            onPress={() => editing.insertSticker(stickerId)}
           >
             <Sticker stickerId={stickerId} size={swatchSize - spacing.xs} />
           </Swatch>

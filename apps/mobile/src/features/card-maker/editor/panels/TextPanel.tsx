@@ -23,13 +23,12 @@ import { getTextSizeSteps } from '../../text/textSize';
 
 const SECTIONS = ['style', 'color', 'size', 'alignment'] as const;
 const ALIGNMENT_ICONS = { left: TextAlignStart, center: TextAlignCenter, right: TextAlignEnd };
-const ICON_SIZE = 28;
 
 export function TextPanel(props: PanelProps): ReactNode {
   const { content, editor } = props;
   const { design } = content;
   const { t } = useTranslation('cardMaker');
-  const { optionsHeight } = usePanelMetrics();
+  const { optionsHeight, iconSize } = usePanelMetrics();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('style');
 
   function renderColors(): ReactNode {
@@ -62,7 +61,7 @@ export function TextPanel(props: PanelProps): ReactNode {
         disabled={!result}
         onPress={() => editor.editDesign((current) => result ?? current)}
       >
-        <Icon icon={icon} size={ICON_SIZE} />
+        <Icon icon={icon} size={iconSize} />
       </OptionTile>
     ));
   }
@@ -75,7 +74,7 @@ export function TextPanel(props: PanelProps): ReactNode {
         isSelected={textAlignment === design.textAlignment}
         onPress={() => editor.setDesignFields({ textAlignment })}
       >
-        <Icon icon={ALIGNMENT_ICONS[textAlignment]} size={ICON_SIZE} />
+        <Icon icon={ALIGNMENT_ICONS[textAlignment]} size={iconSize} />
       </OptionTile>
     ));
   }
@@ -89,7 +88,11 @@ export function TextPanel(props: PanelProps): ReactNode {
         onSelect={setSection}
       />
       {section === 'style' && <TextStyleOptions {...props} />}
-      {section === 'color' && <OptionStrip>{renderColors()}</OptionStrip>}
+      {section === 'color' && (
+        <OptionStrip initialIndex={TEXT_COLOR_IDS.indexOf(design.textColorId)}>
+          {renderColors()}
+        </OptionStrip>
+      )}
       {section === 'size' && <OptionStrip>{renderSizes()}</OptionStrip>}
       {section === 'alignment' && (
         <View style={[ltrStyle, { height: optionsHeight }]}>

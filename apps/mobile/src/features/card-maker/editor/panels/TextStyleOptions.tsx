@@ -22,7 +22,7 @@ export function TextStyleOptions({
   content: { design, letter },
   editor,
 }: PanelProps): ReactNode {
-  const { t } = useTranslation(['cardMaker', 'ink', 'common']);
+  const { t } = useTranslation(['cardMaker', 'common']);
   const navigation = useNavigation();
   const { previewSize } = usePanelMetrics();
   const writtenCells = [...(useInkCells(cardId, letter)?.values() ?? [])];
@@ -57,7 +57,7 @@ export function TextStyleOptions({
           <Icon icon={Signature} size={previewSize * 0.55} />
         )}
       </OptionTile>
-      <OptionTile label={t('ink:title')} onPress={openWriteItOut}>
+      <OptionTile label={t('text.writeItOut')} onPress={openWriteItOut}>
         <Icon icon={PenLine} color="primary" size={previewSize * 0.5} />
         <AppText variant="label" color="textMuted" allowFontScaling={false}>
           {t('common:characterCount', {

@@ -9,6 +9,7 @@ interface PanelMetrics {
   swatchSize: number;
   /** The height of the picture in an OptionTile. */
   previewSize: number;
+  iconSize: number;
   messageVariant: TextVariant;
 }
 
@@ -18,6 +19,7 @@ const COMPACT_METRICS: PanelMetrics = {
   optionsHeight: 62,
   swatchSize: 56,
   previewSize: 32,
+  iconSize: 28,
   messageVariant: 'label',
 };
 const REGULAR_METRICS: PanelMetrics = {
@@ -25,6 +27,7 @@ const REGULAR_METRICS: PanelMetrics = {
   optionsHeight: 112,
   swatchSize: 56,
   previewSize: 64,
+  iconSize: 40,
   messageVariant: 'caption',
 };
 

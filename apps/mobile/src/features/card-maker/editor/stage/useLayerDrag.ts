@@ -7,7 +7,7 @@ import { constrainFrame, snapFrame } from '../../design/frameRules';
 import type { Frame, Layer } from '../../design/layers';
 import type { LayerEditing } from '../useLayerEditing';
 
-export interface Drag {
+interface Drag {
   startLayer: Layer;
   /** Follows the fingers. Without it, a slow drag could never leave a centre line. */
   unsnappedFrame: Frame;

@@ -1,44 +1,46 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { colors, pressedStyle, sizes } from '../../../theme';
+import { AppText } from '../../components/AppText';
+import { Icon, type IconProps } from '../../components/Icon';
+import { colors, pressedStyle, sizes } from '../../theme';
 
-interface Props {
-  icon: LucideIcon;
+interface Props extends Pick<IconProps, 'icon' | 'isDirectional'> {
+  role?: 'button' | 'switch' | 'radio';
   label: string;
-  /** Makes the tool a switch. */
-  isOn?: boolean;
+  /** The state of a switch or a radio button. */
+  isChecked?: boolean;
   isHighlighted?: boolean;
   disabled?: boolean;
   onPress(): void;
 }
 
-export function InkTool({
+/** A compact control with an icon above its label, for a row of tools. */
+export function ToolButton({
   icon,
+  isDirectional,
+  role = 'button',
   label,
-  isOn,
+  isChecked,
   isHighlighted = false,
   disabled = false,
   onPress,
 }: Props): ReactNode {
   return (
     <Pressable
-      role={isOn === undefined ? 'button' : 'switch'}
-      aria-checked={isOn}
+      role={role}
+      aria-checked={isChecked}
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.tool,
-        isOn && styles.on,
+        isChecked && styles.checked,
         isHighlighted && styles.highlighted,
         pressed && pressedStyle,
         disabled && styles.disabled,
       ]}
     >
-      <Icon icon={icon} size={20} />
+      <Icon icon={icon} isDirectional={isDirectional} size={20} />
       <AppText
         variant="labelStrong"
         numberOfLines={1}
@@ -56,13 +58,15 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     minWidth: sizes.touchTarget,
-    height: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
+    borderWidth: sizes.outlineWidth,
+    borderColor: 'transparent',
     borderRadius: sizes.radius,
     backgroundColor: colors.surfaceMuted,
   },
-  on: { backgroundColor: colors.selected },
+  checked: { borderColor: colors.outline, backgroundColor: colors.selected },
   highlighted: { backgroundColor: colors.warningSurface },
   disabled: { opacity: 0.4 },
 });
