@@ -111,7 +111,7 @@ test('card maker: write it out', async ({ app, clickControl, captureScreenshot }
   await captureScreenshot('card-maker-ink-unwritten');
   await clickControl('button', 'cardMaker:export.keepEditing');
 
-  await clickControl('button', 'ink:title');
+  await clickControl('button', 'cardMaker:text.writeItOut');
   await captureScreenshot('card-maker-write-punctuation');
   await clickControl('button', 'ink:previous');
   await captureScreenshot('card-maker-write-syllable');
@@ -129,7 +129,7 @@ test('card maker: write it out with the longest text', async ({
     documents: { design: INK_DESIGN, ink: createInk(LONG_CARD, 150) },
   });
   await clickControl('tab', 'cardMaker:tabs.text');
-  await clickControl('button', 'ink:title');
+  await clickControl('button', 'cardMaker:text.writeItOut');
   await clickControl('button', 'ink:next');
   await captureScreenshot('card-maker-write-longest-text');
 });
@@ -141,7 +141,7 @@ test('card maker: write it out without Korean', async ({
 }) => {
   await openCardMaker(app, createBodyCard(''));
   await clickControl('tab', 'cardMaker:tabs.text');
-  await clickControl('button', 'ink:title');
+  await clickControl('button', 'cardMaker:text.writeItOut');
   await captureScreenshot('card-maker-write-empty');
 });
 

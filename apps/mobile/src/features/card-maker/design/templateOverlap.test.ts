@@ -29,42 +29,40 @@ function samplePath(path) {
   );
 }
 
-/** Returns points on the outline of a sticker's artwork or of the photo, in card units. */
-function getOutlinePoints({ stickerId, frame }) {
-  const unitPoints = stickerId
-    ? samplePath(getStickerShapes(stickerId)[0].path).map(({ x, y }) => ({
-        x: (x - 50) / VIEW_BOX_SIZE,
-        y: (y - 50) / VIEW_BOX_SIZE,
-      }))
-    : samplePath(UNIT_SQUARE_PATH);
-  return unitPoints
-    .map(({ x, y }) => rotatePoint({ x: x * frame.width, y: y * frame.height }, frame.rotation))
-    .map(({ x, y }) => ({ x: frame.x + x, y: frame.y + y }));
+/** Returns points on the outline of a sticker's artwork, in fractions of its frame from the centre. */
+function getStickerOutline(stickerId) {
+  return samplePath(getStickerShapes(stickerId)[0].path).map(({ x, y }) => ({
+    x: (x - 50) / VIEW_BOX_SIZE,
+    y: (y - 50) / VIEW_BOX_SIZE,
+  }));
 }
 
-function findLayersOverText(design) {
+function isLayerOverText(design, layerId, outline) {
+  const { frame } = getLayers(design).find(({ id }) => id === layerId);
   const lineFrames = LETTERS.flatMap((letter) => getLineFrames(design, letter, null));
-  const isOnText = ({ x, y }) =>
-    lineFrames.some(
-      (line) => Math.abs(x - line.x) < line.width / 2 && Math.abs(y - line.y) < line.height / 2,
+  return outline
+    .map(({ x, y }) => rotatePoint({ x: x * frame.width, y: y * frame.height }, frame.rotation))
+    .some(({ x, y }) =>
+      lineFrames.some(
+        (line) =>
+          Math.abs(frame.x + x - line.x) < line.width / 2 &&
+          Math.abs(frame.y + y - line.y) < line.height / 2,
+      ),
     );
-  return getLayers(design)
-    .filter((layer) => layer.id !== 'text' && getOutlinePoints(layer).some(isOnText))
-    .map(({ id, stickerId }) => `${stickerId ?? id} in ${design.format}`);
+}
+
+function findFormatsWithCoveredText(design, layerId, outline) {
+  return CARD_FORMATS.filter((format) => isLayerOverText({ ...design, format }, layerId, outline));
 }
 
 describe.each(Object.entries(TEMPLATES))('the %s template', (_, template) => {
-  const designs = CARD_FORMATS.map((format) => ({ ...template, format }));
-
-  it('covers no text with a sticker in any format', () => {
-    expect(designs.flatMap(findLayersOverText)).toEqual([]);
+  it.each(template.stickers)('covers no text with $stickerId', ({ id, stickerId }) => {
+    expect(findFormatsWithCoveredText(template, id, getStickerOutline(stickerId))).toEqual([]);
   });
 
-  it('covers no text with a photo in any format', () => {
-    const photoDesigns = designs.map((design) =>
-      setPhoto({ ...design, stickers: [] }, PHOTO_FILE_NAME, { width: 800, height: 600 }),
-    );
+  it('covers no text with a photo', () => {
+    const design = setPhoto(template, PHOTO_FILE_NAME, { width: 800, height: 600 });
 
-    expect(photoDesigns.flatMap(findLayersOverText)).toEqual([]);
+    expect(findFormatsWithCoveredText(design, 'photo', samplePath(UNIT_SQUARE_PATH))).toEqual([]);
   });
 });

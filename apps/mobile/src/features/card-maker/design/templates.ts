@@ -60,7 +60,7 @@ export const TEMPLATES = {
     { backgroundId: 'mint-gingham', paperId: 'ruled', textBox: UPPER_TEXT_BOX },
     [
       ['album', 0.27, 0.815, 0.35, -7],
-      ['bow', 0.87, 0.075, 0.19, 14],
+      ['bow', 0.88, 0.066, 0.19, 14],
       ['word-cheering', 0.77, 0.825, 0.3, 7],
       ['music-note', 0.545, 0.76, 0.15, 8],
       ['flower', 0.54, 0.91, 0.13, 0],

@@ -14,25 +14,25 @@ interface Props {
   children: ReactNode;
 }
 
-/** Fills a panel that has no options to show. */
+/** Fills a panel that has no options to show. It scrolls at a large text size. */
 export function PanelMessage({ stickerId, message, children }: Props): ReactNode {
   const { previewSize, messageVariant } = usePanelMetrics();
 
   return (
-    <View style={styles.panel}>
-      <ScrollView contentContainerStyle={styles.row}>
+    <ScrollView contentContainerStyle={styles.panel}>
+      <View style={styles.row}>
         <Sticker stickerId={stickerId} size={previewSize} />
         <AppText variant={messageVariant} maxFontSizeMultiplier={1.2} style={styles.message}>
           {message}
         </AppText>
-      </ScrollView>
+      </View>
       {children}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, paddingHorizontal: spacing.lg },
+  panel: { flexGrow: 1, paddingHorizontal: spacing.lg },
   row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   message: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { OptionStrip } from './OptionStrip';
 import type { PanelProps } from './panelProps';
@@ -22,9 +22,9 @@ export function StickerPanel({ content: { design }, editing }: PanelProps): Reac
 
   if (isStickerLimitReached(design)) {
     return (
-      <View style={styles.limit}>
+      <ScrollView contentContainerStyle={styles.limit}>
         <MascotMessage tone="warning" message={t('stickers.limit', { count: MAX_STICKER_COUNT })} />
-      </View>
+      </ScrollView>
     );
   }
 
@@ -54,5 +54,5 @@ export function StickerPanel({ content: { design }, editing }: PanelProps): Reac
 }
 
 const styles = StyleSheet.create({
-  limit: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.lg },
+  limit: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.lg },
 });
