@@ -45,7 +45,13 @@ export function CardSavedScreen({ route }: StaticScreenProps<{ cardId: string }>
       }
     >
       <SavedCardCelebration cardId={cardId} />
-      <AppText role="heading" variant="display" isCentered style={styles.title}>
+      <AppText
+        role="heading"
+        variant="display"
+        isCentered
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
         {t('saved.title')}
       </AppText>
       <AppText color="textMuted" isCentered>

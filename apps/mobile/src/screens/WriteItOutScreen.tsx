@@ -58,5 +58,5 @@ export function WriteItOutScreen({ route }: StaticScreenProps<{ cardId: string }
 }
 
 const styles = StyleSheet.create({
-  counter: { marginEnd: spacing.md },
+  counter: { marginStart: spacing.sm, marginEnd: spacing.md },
 });
