@@ -24,11 +24,11 @@ export function ListRow({ icon, title, subtitle, color, onPress }: Props): React
     >
       <Icon icon={icon} color={color} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={color}>
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={1.5} color={color}>
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" maxFontSizeMultiplier={1.5} color="textMuted">
             {subtitle}
           </AppText>
         )}

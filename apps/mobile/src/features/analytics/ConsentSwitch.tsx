@@ -24,8 +24,14 @@ export function ConsentSwitch(): ReactNode {
       style={({ pressed }) => [styles.panel, isOn && styles.checkedPanel, pressed && pressedStyle]}
     >
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{t('consent.label')}</AppText>
-        <AppText variant="caption" color={isOn ? 'success' : 'textMuted'}>
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={1.5}>
+          {t('consent.label')}
+        </AppText>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={1.5}
+          color={isOn ? 'success' : 'textMuted'}
+        >
           {t(isOn ? 'consent.on' : 'consent.off')}
         </AppText>
       </View>

@@ -64,14 +64,14 @@ export function BackupPanel(): ReactNode {
       </View>
       <View style={styles.status}>
         <Mascot pose={pose} width={65} />
-        <AppText variant="caption" style={styles.message}>
+        <AppText variant="caption" maxFontSizeMultiplier={1.5} style={styles.message}>
           {t(`states.${summary}.message`)}
         </AppText>
       </View>
       {totalCount > 0 && (
         <View style={styles.progress}>
           <ProgressBar completedCount={completedCount} totalCount={totalCount} label={t('title')} />
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
             {progressLabel}
           </AppText>
         </View>

@@ -18,7 +18,7 @@ export function DiscardPrompt({ onKeep, onDiscard }: Props): ReactNode {
 
   return (
     <>
-      <AppText variant="bodyStrong" isCentered>
+      <AppText variant="bodyStrong" maxFontSizeMultiplier={1.5} isCentered>
         {t('editor.discardQuestion')}
       </AppText>
       <ButtonRow>

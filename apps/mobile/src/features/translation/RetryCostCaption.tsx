@@ -9,7 +9,7 @@ export function RetryCostCaption(): ReactNode {
   const { remainingCount, limit } = useQuota();
 
   return (
-    <AppText variant="caption" color="textMuted" isCentered>
+    <AppText variant="caption" maxFontSizeMultiplier={1.5} color="textMuted" isCentered>
       {remainingCount === 0 ? t('limit.title') : t('retry.cost', { count: remainingCount, limit })}
     </AppText>
   );

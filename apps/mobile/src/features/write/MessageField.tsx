@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: spacing.sm,
   },
   panel: { paddingTop: spacing.sm, paddingBottom: spacing.md, paddingHorizontal: spacing.md },
   invalidPanel: { borderColor: colors.error },

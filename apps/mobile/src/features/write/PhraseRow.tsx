@@ -25,7 +25,9 @@ export function PhraseRow({ phrase, language, onPress }: Props): ReactNode {
       style={({ pressed }) => [styles.row, pressed && pressedStyle]}
     >
       <View style={[styles.texts, { direction: getTextDirection(language) }]}>
-        <AppText language={language}>{phrase.sourceText}</AppText>
+        <AppText language={language} maxFontSizeMultiplier={1.75}>
+          {phrase.sourceText}
+        </AppText>
         <KoreanText text={phrase.korean} variant="caption" color="textMuted" />
       </View>
       <Icon icon={CirclePlus} color="primary" />
