@@ -47,8 +47,10 @@ export function CornerHandle({ frame, corner, icon, label, gesture, onPress }: P
             accessible
             role="button"
             aria-label={label}
-            accessibilityActions={[{ name: 'activate' }]}
+            accessibilityActions={[{ name: 'activate', label }]}
             onAccessibilityAction={() => onPress()}
+            // TalkBack sends the activate action for a double tap, and VoiceOver this event.
+            onAccessibilityTap={() => onPress()}
             style={styles.target}
           >
             {disc}

@@ -60,10 +60,11 @@ export function EditableLayer({ layer, cardWidth, children }: LayerViewProps): R
         aria-selected={isSelected}
         accessibilityLanguage={layer.id === 'text' ? 'ko' : undefined}
         accessibilityActions={[
-          { name: 'activate' },
+          { name: 'activate', label: getLabel() },
           ...actions.map((name) => ({ name, label: t(`actions.${name}`) })),
         ]}
         onAccessibilityAction={handleAccessibilityAction}
+        onAccessibilityTap={() => editing.selectLayer(layer.id)}
         // At rest the two scales cancel. React changes this one together with the artwork's size,
         // so committing a pinch shows no frame at the wrong size.
         style={{ width, height, transform: [{ scale: 1 / layer.frame.width }] }}
