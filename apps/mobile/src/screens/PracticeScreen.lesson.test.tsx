@@ -187,6 +187,17 @@ describe('after three misses', () => {
     expect(screen.getByRole('button', { name: '0 of 2 practised' })).toBeOnTheScreen();
   });
 
+  it('lists the completed syllables before the deferred one in the summary', async () => {
+    await startLesson('한글', 'Trace');
+    await missThreeTimes('한');
+    await pressControl('Move on');
+    await completeLesson('글');
+
+    await pressControl('Next');
+
+    expect(screen.getByRole('img', { name: '글 한' })).toBeOnTheScreen();
+  });
+
   it('moves on from the last syllable to the summary', async () => {
     await startLesson('한', 'Trace');
     await missThreeTimes('한');

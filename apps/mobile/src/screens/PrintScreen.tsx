@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { LoadingView } from '../components/LoadingView';
 import { Screen } from '../components/Screen';
@@ -30,8 +31,7 @@ export function PrintScreen({ route }: StaticScreenProps<{ cardId: string }>): R
     if (selectedType === 'card') void loadImage();
   }
 
-  function renderContent(): ReactNode {
-    if (hasPages) return <SheetPreview key={sheetType} {...preparedSheet} />;
+  function renderStatus(): ReactNode {
     if (preparedSheet) return <NoKoreanState />;
     return hasFailed ? <CardImageFailure onRetry={loadImage} /> : <LoadingView />;
   }
@@ -55,9 +55,17 @@ export function PrintScreen({ route }: StaticScreenProps<{ cardId: string }>): R
           selectedValue={sheetType}
           onSelect={selectSheetType}
         />
-        {renderContent()}
+        {hasPages ? (
+          <SheetPreview key={sheetType} {...preparedSheet} />
+        ) : (
+          <ScrollView contentContainerStyle={styles.status}>{renderStatus()}</ScrollView>
+        )}
       </Screen>
       {exportView}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { flexGrow: 1 },
+});

@@ -80,7 +80,8 @@ export function SheetPager({ sheet }: { sheet: PrintSheet }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
+  // Large text can take all the free space, and the page size must stay positive.
+  list: { flex: 1, minHeight: 3 * spacing.md },
   slot: { alignItems: 'center', justifyContent: 'center' },
   controls: {
     flexDirection: 'row',

@@ -24,5 +24,10 @@ export function SheetPreview({
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, marginHorizontal: -spacing.lg, backgroundColor: colors.surfaceMuted },
+  backdrop: {
+    flex: 1,
+    overflow: 'hidden',
+    marginHorizontal: -spacing.lg,
+    backgroundColor: colors.surfaceMuted,
+  },
 });
