@@ -35,7 +35,12 @@ export function Dialog({
 
   return (
     <Overlay onClose={() => onResult(false)} style={styles.overlay}>
-      <Panel role="alertdialog" onAccessibilityEscape={() => onResult(false)} style={styles.dialog}>
+      <Panel
+        role="alertdialog"
+        collapsable={false}
+        onAccessibilityEscape={() => onResult(false)}
+        style={styles.dialog}
+      >
         <View style={styles.content}>
           <ScrollDividers hasFooter>
             {(scrollProps) => (

@@ -34,6 +34,8 @@ export function Sheet({
   return (
     <Overlay onClose={onClose} style={styles.overlay}>
       <View
+        // A flattened view would not receive VoiceOver's escape gesture.
+        collapsable={false}
         onAccessibilityEscape={onClose}
         style={[styles.sheet, isFullHeight && styles.fullHeight, { paddingBottom: insets.bottom }]}
       >

@@ -1,11 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from './Icon';
 import { useTextDirection } from '../locales/useLanguage';
-import { colors, ltrStyle, sizes, spacing } from '../theme';
+import { colors, sizes, spacing } from '../theme';
 
 interface Props {
   /** Called when the row is swiped open. The row closes when the promise settles. */
@@ -41,8 +41,8 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
       onSwipeableWillOpen={deleteRow}
-      // Swipeable measures its actions from the left edge.
-      containerStyle={[styles.container, ltrStyle]}
+      // Swipeable lays out its actions for the phone's direction, not the UI language's.
+      containerStyle={[styles.container, { direction: I18nManager.isRTL ? 'rtl' : 'ltr' }]}
       childrenContainerStyle={{ direction }}
     >
       {children(isSwiped)}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { ScrollDividers } from '../components/ScrollDividers';
 import { StateView } from '../components/StateView';
 import { useTrackEvent } from '../features/analytics/analyticsStore';
 import { useCardIds, useCardRepository } from '../features/cards/cardHooks';
+import { CardOptionsSheet } from '../features/home/CardOptionsSheet';
 import { CardRow } from '../features/home/CardRow';
 import { HomeHeader } from '../features/home/HomeHeader';
 import { HomeSummary } from '../features/home/HomeSummary';
@@ -23,6 +24,7 @@ export function HomeScreen(): ReactNode {
   const cardIds = useCardIds();
   const settings = useSettingsStore((state) => state.settings);
   const trackEvent = useTrackEvent();
+  const [optionsCardId, setOptionsCardId] = useState<string | null>(null);
 
   function startCard(): void {
     const cardId = cards.createDraft({
@@ -48,7 +50,7 @@ export function HomeScreen(): ReactNode {
             keyExtractor={(cardId) => cardId}
             renderItem={({ item }) => (
               <View style={styles.row}>
-                <CardRow cardId={item} />
+                <CardRow cardId={item} onOpenOptions={setOptionsCardId} />
               </View>
             )}
             ListHeaderComponent={HomeSummary}
@@ -63,6 +65,10 @@ export function HomeScreen(): ReactNode {
           />
         )}
       </ScrollDividers>
+      {/* Outside the list: renaming moves the row, which would dismiss a modal inside it. */}
+      {optionsCardId !== null && cardIds.includes(optionsCardId) && (
+        <CardOptionsSheet cardId={optionsCardId} onClose={() => setOptionsCardId(null)} />
+      )}
     </Screen>
   );
 }

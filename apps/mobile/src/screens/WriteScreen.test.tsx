@@ -229,3 +229,13 @@ describe('Translate', () => {
     expect(server.usedCount).toBe(1);
   });
 });
+
+it('loads the typed text into the native input when its direction changes', async () => {
+  await renderWriteScreen({ sourceText: 'Thank you' });
+  await enterText('Your message', 'Thank you شكرًا');
+
+  await pressControl('Message language: English');
+  await pressControl('العربية', 'radio');
+
+  expect(getMessageInput()).toHaveProp('defaultValue', 'Thank you شكرًا');
+});

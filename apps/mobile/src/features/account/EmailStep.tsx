@@ -5,7 +5,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { useSessionStore } from './sessionStore';
 import { parseEmailAddress } from './signInInput';
@@ -40,6 +40,8 @@ export function EmailStep({ initialEmail, onCodeSent }: Props): ReactNode {
     void runRequest(async () => {
       const email = parseEmailAddress(emailText);
       if (email === null) throw new ApiError('invalid_email');
+      // The code step avoids only a keyboard that opens after it has mounted.
+      Keyboard.dismiss();
       onCodeSent(await sendCode(email));
     });
   }

@@ -3,25 +3,26 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardNameField } from './CardNameField';
+import { useDeleteCard } from './useDeleteCard';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ListPanel } from '../../components/ListPanel';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import type { Card } from '../cards/card';
-import { useCardTitle } from '../cards/cardHooks';
+import { useCard, useCardTitle } from '../cards/cardHooks';
 import { PaperOptions } from '../worksheet/PaperOptions';
 
 interface Props {
-  card: Card;
-  /** Called after a confirmation inside the sheet, because iOS presents one modal at a time. */
-  onDelete(): void;
+  cardId: string;
   onClose(): void;
 }
 
-export function CardOptionsSheet({ card, onDelete, onClose }: Props): ReactNode {
+/** Deletion is confirmed inside the sheet, because iOS presents one modal at a time. */
+export function CardOptionsSheet({ cardId, onClose }: Props): ReactNode {
   const { t } = useTranslation(['home', 'common']);
+  const card = useCard(cardId);
+  const deleteCard = useDeleteCard(cardId);
   const title = useCardTitle(card);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   useAnnouncement(isConfirmingDeletion ? t('deleteTitle') : undefined);
@@ -30,7 +31,7 @@ export function CardOptionsSheet({ card, onDelete, onClose }: Props): ReactNode 
     // Cancel takes the position of the Delete row, so that a double tap deletes nothing.
     const footer = (
       <>
-        <Button variant="destructive" label={t('common:delete')} onPress={onDelete} />
+        <Button variant="destructive" label={t('common:delete')} onPress={deleteCard} />
         <Button
           variant="secondary"
           label={t('common:cancel')}
@@ -48,7 +49,7 @@ export function CardOptionsSheet({ card, onDelete, onClose }: Props): ReactNode 
   return (
     <Sheet title={t('options')} onClose={onClose}>
       <CardNameField card={card} onSubmit={onClose} />
-      {card.koreanText !== '' && <PaperOptions cardId={card.id} onOpen={onClose} />}
+      {card.koreanText !== '' && <PaperOptions cardId={cardId} onOpen={onClose} />}
       <ListPanel>
         <ListRow
           icon={Trash}

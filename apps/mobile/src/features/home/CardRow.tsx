@@ -1,33 +1,31 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, Pressable, StyleSheet, View } from 'react-native';
 
-import { CardOptionsSheet } from './CardOptionsSheet';
 import { CardSummary } from './CardSummary';
+import { useDeleteCard } from './useDeleteCard';
 import { useConfirmation } from '../../components/DialogProvider';
 import { IconButton } from '../../components/IconButton';
 import { SwipeToDelete } from '../../components/SwipeToDelete';
 import { colors, panelStyle } from '../../theme';
-import { useTrackEvent } from '../analytics/analyticsStore';
-import { useCard, useCardRepository, useCardTitle } from '../cards/cardHooks';
+import { useCard, useCardTitle } from '../cards/cardHooks';
 import { useOpenStep } from '../cards/useOpenStep';
 
+interface Props {
+  cardId: string;
+  onOpenOptions(cardId: string): void;
+}
+
 /** A card on Home: a tap opens it, a long press opens its options, and a swipe deletes it. */
-export const CardRow = memo(function CardRow({ cardId }: { cardId: string }): ReactNode {
+export const CardRow = memo(function CardRow({ cardId, onOpenOptions }: Props): ReactNode {
   const { t } = useTranslation(['home', 'common']);
-  const cards = useCardRepository();
   const card = useCard(cardId);
   const title = useCardTitle(card);
   const openStep = useOpenStep(cardId);
   const requestConfirmation = useConfirmation();
-  const trackEvent = useTrackEvent();
-  const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
-
-  function deleteCard(): void {
-    cards.deleteCard(cardId);
-    trackEvent('card_deleted');
-  }
+  const deleteCard = useDeleteCard(cardId);
+  const openOptions = (): void => onOpenOptions(cardId);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -41,48 +39,39 @@ export const CardRow = memo(function CardRow({ cardId }: { cardId: string }): Re
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     if (nativeEvent.actionName === 'delete') void confirmDeletion();
-    if (nativeEvent.actionName === 'options') setIsOptionsSheetOpen(true);
+    if (nativeEvent.actionName === 'options') openOptions();
   }
 
   return (
-    <>
-      <SwipeToDelete onDelete={confirmDeletion}>
-        {(isSwiped) => (
-          <View>
-            <Pressable
+    <SwipeToDelete onDelete={confirmDeletion}>
+      {(isSwiped) => (
+        <View>
+          <Pressable
+            disabled={isSwiped}
+            role="button"
+            accessibilityActions={[
+              { name: 'options', label: t('options') },
+              { name: 'delete', label: t('common:delete') },
+            ]}
+            onAccessibilityAction={handleAccessibilityAction}
+            onPress={() => openStep(card.reachedStep)}
+            onLongPress={openOptions}
+            style={({ pressed }) => [panelStyle, pressed && styles.pressed]}
+          >
+            <CardSummary card={card} />
+          </Pressable>
+          <View style={styles.optionsButton}>
+            <IconButton
+              icon={EllipsisVertical}
+              color="textMuted"
+              label={t('options')}
               disabled={isSwiped}
-              role="button"
-              accessibilityActions={[
-                { name: 'options', label: t('options') },
-                { name: 'delete', label: t('common:delete') },
-              ]}
-              onAccessibilityAction={handleAccessibilityAction}
-              onPress={() => openStep(card.reachedStep)}
-              onLongPress={() => setIsOptionsSheetOpen(true)}
-              style={({ pressed }) => [panelStyle, pressed && styles.pressed]}
-            >
-              <CardSummary card={card} />
-            </Pressable>
-            <View style={styles.optionsButton}>
-              <IconButton
-                icon={EllipsisVertical}
-                color="textMuted"
-                label={t('options')}
-                disabled={isSwiped}
-                onPress={() => setIsOptionsSheetOpen(true)}
-              />
-            </View>
+              onPress={openOptions}
+            />
           </View>
-        )}
-      </SwipeToDelete>
-      {isOptionsSheetOpen && (
-        <CardOptionsSheet
-          card={card}
-          onDelete={deleteCard}
-          onClose={() => setIsOptionsSheetOpen(false)}
-        />
+        </View>
       )}
-    </>
+    </SwipeToDelete>
   );
 });
 

@@ -31,7 +31,11 @@ export function OccasionPicker({ selectedOccasion, onSelect }: Props): ReactNode
   const occasions = isSingleRow ? [...new Set([initialOccasion, ...OCCASIONS])] : OCCASIONS;
 
   const chips = (
-    <View role="radiogroup" aria-label={t('occasion')} style={styles.chips}>
+    <View
+      role="radiogroup"
+      aria-label={t('occasion')}
+      style={[styles.chips, !isSingleRow && styles.wrapped]}
+    >
       {occasions.map((occasion) => (
         <Chip
           key={occasion}
@@ -59,7 +63,8 @@ export function OccasionPicker({ selectedOccasion, onSelect }: Props): ReactNode
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chips: { flexDirection: 'row', gap: spacing.sm },
+  wrapped: { flexWrap: 'wrap' },
   row: { flexGrow: 0, marginHorizontal: -spacing.lg },
   rowContent: { paddingHorizontal: spacing.lg },
 });

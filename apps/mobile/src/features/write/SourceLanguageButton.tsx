@@ -1,6 +1,7 @@
 import Languages from 'lucide-react-native/icons/languages';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { TextButton } from '../../components/TextButton';
 import { type Language, NATIVE_LANGUAGE_NAMES } from '../../locales/languages';
@@ -14,6 +15,11 @@ export function SourceLanguageButton({ card }: { card: Card }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const languageName = NATIVE_LANGUAGE_NAMES[card.sourceLang];
 
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
   function selectLanguage(sourceLang: Language): void {
     if (sourceLang !== card.sourceLang) cards.updateCard(card.id, { sourceLang });
   }
@@ -25,7 +31,7 @@ export function SourceLanguageButton({ card }: { card: Card }): ReactNode {
         label={languageName}
         accessibilityLabel={t('languageLabel', { language: languageName })}
         variant="captionStrong"
-        onPress={() => setIsSheetOpen(true)}
+        onPress={openSheet}
       />
       {isSheetOpen && (
         <LanguageSheet

@@ -1,12 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { Card } from '../cards/card';
 import { useCardRepository } from '../cards/cardHooks';
 import { getExcessLength, type TextFieldName } from '../translation/sourceMessage';
 
 interface CardTextField {
-  /** The input's React key. It changes when the text changes by any means other than typing. */
+  /** The input's React key. It changes whenever the input must load defaultValue again. */
   inputKey: number;
   defaultValue: string;
   errorMessage: string | undefined;
@@ -23,6 +24,14 @@ export function useCardTextField(card: Card, fieldName: TextFieldName): CardText
   const [input, setInput] = useState({ inputKey: 0, defaultValue: card[fieldName] });
   const inputTextRef = useRef(card[fieldName]);
   const excessLength = getExcessLength(card, fieldName);
+
+  // A native input reverts to its defaultValue when its direction or font size changes.
+  const textAttributes = `${card.sourceLang} ${useWindowDimensions().fontScale}`;
+  const [mountedAttributes, setMountedAttributes] = useState(textAttributes);
+  if (textAttributes !== mountedAttributes) {
+    setMountedAttributes(textAttributes);
+    setInput({ inputKey: input.inputKey + 1, defaultValue: card[fieldName] });
+  }
 
   useEffect(
     () =>
