@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { getTextDirection, type Language } from '../locales/languages';
@@ -24,7 +24,7 @@ const LINE_HEIGHT_SCALES: Partial<Record<Language | 'ko', number>> = {
   vi: 1.1,
 };
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   isCentered = false,
@@ -54,4 +54,4 @@ export function AppText({
       ]}
     />
   );
-}
+});

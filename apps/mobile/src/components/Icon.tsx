@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTextDirection } from '../locales/useLanguage';
@@ -13,7 +13,7 @@ export interface IconProps {
   isDirectional?: boolean;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'text',
   size = sizes.icon,
@@ -26,7 +26,7 @@ export function Icon({
       <Glyph color={colors[color]} size={size} strokeWidth={sizes.iconStroke} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   mirrored: { transform: [{ scaleX: -1 }] },

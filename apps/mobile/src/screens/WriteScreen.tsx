@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { AppText } from '../components/AppText';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { useKeyboardScroll } from '../components/useKeyboardScroll';
+import type { Occasion } from '../features/cards/card';
 import { useCard, useCardRepository } from '../features/cards/cardHooks';
 import { CardStepHeader } from '../features/cards/CardStepHeader';
 import { findSelectedTranslation, getMessageStatus } from '../features/translation/translation';
@@ -35,6 +36,11 @@ export function WriteScreen({ route }: StaticScreenProps<{ cardId: string }>): R
       card.sourceText.length <= MAX_SCROLLED_MESSAGE_LENGTH &&
       inputRef.current?.isFocused() === true,
   );
+  // The screen renders on every keystroke, and a stable callback lets the picker skip that.
+  const selectOccasion = useCallback(
+    (occasion: Occasion) => cards.updateCard(cardId, { occasion }),
+    [cards, cardId],
+  );
 
   return (
     <Screen
@@ -51,10 +57,7 @@ export function WriteScreen({ route }: StaticScreenProps<{ cardId: string }>): R
     >
       <View style={styles.occasion}>
         <AppText variant="captionStrong">{t('occasion')}</AppText>
-        <OccasionPicker
-          selectedOccasion={card.occasion}
-          onSelect={(occasion) => cards.updateCard(cardId, { occasion })}
-        />
+        <OccasionPicker selectedOccasion={card.occasion} onSelect={selectOccasion} />
       </View>
       <RecipientField card={card} />
       <View style={styles.message} onLayout={handleFieldLayout}>

@@ -11,7 +11,7 @@ export interface Shape {
   transform?: string;
 }
 
-export const OUTLINE_WIDTH = 4;
+const OUTLINE_WIDTH = 4;
 
 /** Returns a filled shape with an ink outline. */
 export function outlinePath(path: string, fill: string, strokeWidth = OUTLINE_WIDTH): Shape {

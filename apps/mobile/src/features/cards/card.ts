@@ -71,6 +71,6 @@ export function advanceStatus(card: Card, status: CardStatus): CardStatus {
   return CARD_STATUSES.indexOf(status) > CARD_STATUSES.indexOf(card.status) ? status : card.status;
 }
 
-export function hasReachedStep(card: Card, step: CardStep): boolean {
+export function hasReachedStep(card: Pick<Card, 'reachedStep'>, step: CardStep): boolean {
   return CARD_STEPS.indexOf(step) <= CARD_STEPS.indexOf(card.reachedStep);
 }

@@ -9,7 +9,8 @@ import { useConfirmation } from '../../components/DialogProvider';
 import { IconButton } from '../../components/IconButton';
 import { SwipeToDelete } from '../../components/SwipeToDelete';
 import { colors, panelStyle } from '../../theme';
-import { useCard, useCardTitle } from '../cards/cardHooks';
+import { useCardRepository } from '../cards/cardHooks';
+import { getCardTitle } from '../cards/cardTitle';
 import { useOpenStep } from '../cards/useOpenStep';
 
 interface Props {
@@ -19,9 +20,8 @@ interface Props {
 
 /** A card on Home: a tap opens it, a long press opens its options, and a swipe deletes it. */
 export const CardRow = memo(function CardRow({ cardId, onOpenOptions }: Props): ReactNode {
-  const { t } = useTranslation(['home', 'common']);
-  const card = useCard(cardId);
-  const title = useCardTitle(card);
+  const { t, i18n } = useTranslation(['home', 'common']);
+  const cards = useCardRepository();
   const openStep = useOpenStep(cardId);
   const requestConfirmation = useConfirmation();
   const deleteCard = useDeleteCard(cardId);
@@ -30,7 +30,9 @@ export const CardRow = memo(function CardRow({ cardId, onOpenOptions }: Props): 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('deleteTitle'),
-      message: t('deleteMessage', { title }),
+      message: t('deleteMessage', {
+        title: getCardTitle(cards.getCard(cardId), i18n.getFixedT(null, 'cards')),
+      }),
       confirmLabel: t('common:delete'),
       isDestructive: true,
     });
@@ -54,11 +56,11 @@ export const CardRow = memo(function CardRow({ cardId, onOpenOptions }: Props): 
               { name: 'delete', label: t('common:delete') },
             ]}
             onAccessibilityAction={handleAccessibilityAction}
-            onPress={() => openStep(card.reachedStep)}
+            onPress={() => openStep(cards.getCard(cardId).reachedStep)}
             onLongPress={openOptions}
             style={({ pressed }) => [panelStyle, pressed && styles.pressed]}
           >
-            <CardSummary card={card} />
+            <CardSummary cardId={cardId} />
           </Pressable>
           <View style={styles.optionsButton}>
             <IconButton

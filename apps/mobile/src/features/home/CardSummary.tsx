@@ -9,8 +9,7 @@ import { useLanguage } from '../../locales/useLanguage';
 import { useNow } from '../../services/useNow';
 import { sizes, spacing } from '../../theme';
 import { CardThumbnail } from '../card-maker/CardThumbnail';
-import type { Card } from '../cards/card';
-import { useCardTitle } from '../cards/cardHooks';
+import { useCard, useCardTitle } from '../cards/cardHooks';
 
 const WORD_JOINER = '\u2060';
 
@@ -20,9 +19,10 @@ function joinHangulSyllables(text: string): string {
 }
 
 /** A card's thumbnail, title, occasion, date and status. */
-export function CardSummary({ card }: { card: Card }): ReactNode {
+export function CardSummary({ cardId }: { cardId: string }): ReactNode {
   const { t } = useTranslation(['home', 'cards']);
   const language = useLanguage();
+  const card = useCard(cardId);
   const title = useCardTitle(card);
   const now = useNow();
   const updatedAt = new Date(card.updatedAt);
@@ -30,7 +30,7 @@ export function CardSummary({ card }: { card: Card }): ReactNode {
 
   return (
     <View style={styles.summary}>
-      <CardThumbnail cardId={card.id} width={70} height={88} />
+      <CardThumbnail cardId={cardId} width={70} height={88} />
       <View style={styles.text}>
         <AppText variant="bodyStrong" maxFontSizeMultiplier={1.5} aria-label={title}>
           {joinHangulSyllables(title)}

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -24,7 +24,10 @@ const OCCASION_STICKERS: Record<Occasion, StickerId> = {
 };
 
 /** In a short window, the options are one scrolling row that starts with the initial selection. */
-export function OccasionPicker({ selectedOccasion, onSelect }: Props): ReactNode {
+export const OccasionPicker = memo(function OccasionPicker({
+  selectedOccasion,
+  onSelect,
+}: Props): ReactNode {
   const { t } = useTranslation(['write', 'cards']);
   const isSingleRow = useIsWindowShort();
   const [initialOccasion] = useState(selectedOccasion);
@@ -60,7 +63,7 @@ export function OccasionPicker({ selectedOccasion, onSelect }: Props): ReactNode
       {chips}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', gap: spacing.sm },
