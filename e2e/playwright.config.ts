@@ -66,7 +66,9 @@ function createScreenshotProject(
   viewport: ViewportSize,
   language: Language = 'en',
 ): Project<PlaywrightTestOptions & TestOptions> {
-  return { name, testDir: 'screenshots', use: { viewport, language } };
+  // An exported card does not depend on the screen or the language, so one project exports them.
+  const testIgnore = name === 'phone' ? [] : ['cardMakerExports.spec.ts'];
+  return { name, testDir: 'screenshots', testIgnore, use: { viewport, language } };
 }
 
 export default defineConfig<TestOptions>({

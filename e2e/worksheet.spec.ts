@@ -4,20 +4,11 @@ import path from 'node:path';
 
 import { type AppInstall, createCard, expect, type SeedCard, test } from './support';
 import { OUTPUT_DIRECTORY } from './support/environment';
+import { createSampleSheetHtml, VECTOR_SHEET_TYPES } from './support/sampleSheets';
 import { getDefaultDesign } from '../apps/mobile/src/features/card-maker/design/templates';
-import { parseLetter } from '../apps/mobile/src/features/card-maker/text/cardLetter';
 import { PAPER_IDS } from '../apps/mobile/src/features/worksheet/sheets/paper';
-import { createPracticeSheet } from '../apps/mobile/src/features/worksheet/sheets/practiceSheet';
-import { createPrintDocument } from '../apps/mobile/src/features/worksheet/sheets/printDocument';
-import { createTracingSheet } from '../apps/mobile/src/features/worksheet/sheets/tracingSheet';
-import {
-  createLetterFields,
-  createSheetContext,
-  getSampleMessage,
-} from '../apps/mobile/src/features/worksheet/testing/samples';
 
 const LONG_PRESS_MS = 1000;
-const TIMED_RUN_COUNT = 10;
 
 function createLetterCard(fields: Partial<SeedCard> = {}) {
   return createCard({
@@ -53,16 +44,6 @@ async function writePdf(context: BrowserContext, html: string, name: string) {
   const pdf = await page.pdf({ path: pdfPath, preferCSSPageSize: true });
   await page.close();
   return pdf.toString('latin1').match(/\/Type \/Page\b/g)?.length;
-}
-
-/** Returns the result of run and its shortest duration. */
-async function measureRuns<Result>(run: () => Result | Promise<Result>) {
-  const runs = [];
-  for (let runIndex = 0; runIndex < TIMED_RUN_COUNT; runIndex += 1) {
-    const startTime = performance.now();
-    runs.push({ result: await run(), durationMs: performance.now() - startTime });
-  }
-  return runs.sort((first, second) => first.durationMs - second.durationMs)[0];
 }
 
 test('resumes copy mode at the same word after a restart', async ({ app, page }) => {
@@ -166,27 +147,11 @@ for (const paperId of PAPER_IDS) {
   }
 }
 
-const sheetContext = createSheetContext();
-const sheetFactories = {
-  practice: (text: string) => createPracticeSheet(text, sheetContext),
-  tracing: (text: string) =>
-    createTracingSheet(parseLetter(createLetterFields(text)), 'birthday', sheetContext.paper),
-};
-
-for (const [sheetType, createSheet] of Object.entries(sheetFactories)) {
-  // Durations depend on the machine's load, so they are logged and not asserted.
+for (const sheetType of VECTOR_SHEET_TYPES) {
   test(`grows the ${sheetType} PDF at most linearly`, async ({ page }) => {
     async function measurePdfSize(characterCount: number) {
-      const text = getSampleMessage(characterCount);
-      const html = await measureRuns(() => createPrintDocument(createSheet(text), '', 'en').html);
-      await page.setContent(html.result);
-      const pdf = await measureRuns(() => page.pdf({ preferCSSPageSize: true }));
-      console.info(
-        `${sheetType}, ${characterCount} characters:`,
-        `HTML ${html.result.length} B in ${html.durationMs.toFixed(1)} ms,`,
-        `PDF ${pdf.result.length} B in ${pdf.durationMs.toFixed(0)} ms`,
-      );
-      return pdf.result.length;
+      await page.setContent(createSampleSheetHtml(sheetType, characterCount));
+      return (await page.pdf({ preferCSSPageSize: true })).length;
     }
 
     const baseSize = await measurePdfSize(30);

@@ -14,10 +14,7 @@ import { type AppInstall, type SeedCard, test } from '../support';
 import { openCardMaker } from '../support/cardMaker';
 import { OUTPUT_DIRECTORY } from '../support/environment';
 
-test.beforeEach(() => {
-  test.skip(test.info().project.name !== 'phone', 'An export does not depend on the screen size');
-  test.slow();
-});
+test.slow();
 
 async function openLayoutTab(app: AppInstall, fields: Partial<SeedCard>) {
   await openCardMaker(app, fields);

@@ -10,7 +10,7 @@ import {
 } from '../../apps/mobile/src/features/review/reviewItem';
 import { getGuideStrokes } from '../../apps/mobile/src/hangul/guide';
 
-export const PRACTICE_CARD_TITLE = 'Haneul';
+const PRACTICE_CARD_TITLE = 'Haneul';
 
 /** Returns a translated card that opens at Practice. */
 export function createPracticeCard(fields: Partial<SeedCard>): SeedCard {

@@ -10,8 +10,8 @@ export const POLITE_OUTPUT = {
   korean: '생일 진심으로 축하드려요!\n좋은 음악 들려주셔서 감사해요.',
   gloss: 'Happy birthday, from my heart!\nThank you for sharing good music.',
 };
-export const SHORTER_OUTPUT = { korean: '생일 축하드려요!', gloss: 'Happy birthday!' };
-export const PLAIN_OUTPUT = {
+const SHORTER_OUTPUT = { korean: '생일 축하드려요!', gloss: 'Happy birthday!' };
+const PLAIN_OUTPUT = {
   korean: '생일 축하해.\n당신의 음악에 감사합니다.',
   gloss: 'Happy birthday.\nThank you for your music.',
 };

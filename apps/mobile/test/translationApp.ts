@@ -4,7 +4,7 @@ import { FakeTranslationApi } from './FakeTranslationApi';
 import { addCard, createTestApp, renderApp, type TestApp } from './renderApp';
 import type { CardChanges } from '../src/features/cards/card';
 
-export const SOURCE_TEXT = 'Happy birthday, thank you for your music';
+const SOURCE_TEXT = 'Happy birthday, thank you for your music';
 
 /** Loads an app that has one card with SOURCE_TEXT and knows that usedCount translations are used. */
 export async function createTranslationApp({

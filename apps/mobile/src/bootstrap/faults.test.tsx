@@ -68,7 +68,7 @@ it('reopens the card after a kill that follows any write of the four steps', asy
   }
 
   expect([...reachedSteps]).toEqual(['write', 'translate', 'practise', 'decorate']);
-}, 300_000);
+});
 
 it.each(CARD_DOCUMENT_NAMES)(
   'opens every step of a card whose %s file is corrupt',
