@@ -37,6 +37,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // With an empty cache, a file's first test also transforms the modules that load lazily.
   testTimeout: 240_000,
+  // A worker's heap grows with every React Native test file, so Jest restarts it at this size.
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
     createProject('android', ['<rootDir>/**/*.test.tsx']),
