@@ -5,6 +5,9 @@ import { getTextDirection, type Language } from '../../apps/mobile/src/locales/l
 
 /** Drags row from its trailing edge to its leading edge. */
 export async function swipeRow(row: Locator, language: Language): Promise<void> {
-  const points = [{ x: 0.8, y: 0.5 }, { x: 0.2, y: 0.5 }];
+  const points = [
+    { x: 0.8, y: 0.5 },
+    { x: 0.2, y: 0.5 },
+  ];
   await drawStrokes(row, [getTextDirection(language) === 'rtl' ? points.reverse() : points]);
 }
