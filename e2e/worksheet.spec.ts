@@ -7,6 +7,7 @@ import { OUTPUT_DIRECTORY } from './support/environment';
 import { createSampleSheetHtml, VECTOR_SHEET_TYPES } from './support/sampleSheets';
 import { getDefaultDesign } from '../apps/mobile/src/features/card-maker/design/templates';
 import { PAPER_IDS } from '../apps/mobile/src/features/worksheet/sheets/paper';
+import { getSampleMessage } from '../apps/mobile/src/features/worksheet/testing/samples';
 
 const LONG_PRESS_MS = 1000;
 
