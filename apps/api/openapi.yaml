@@ -634,7 +634,13 @@ components:
       required: [content, photoId]
       properties:
         content: { $ref: '#/components/schemas/CardContent' }
-        photoId: { type: string, format: uuid, nullable: true }
+        photoId:
+          type: string
+          format: uuid
+          nullable: true
+          # The handler parses it, because a Go pointer cannot tell a missing field from null.
+          x-go-type: json.RawMessage
+          x-go-type-skip-optional-pointer: true
     CardSummary:
       type: object
       required: [id, revision, deleted, photoId, updatedAt]

@@ -19,6 +19,15 @@ func TestDocumentNeedsItsPhotoFirst(t *testing.T) {
 	fan.putCard(uuid.New(), 0, firstContent, new(uuid.New())).requireError(http.StatusConflict, contract.ErrorCodePhotoMissing)
 }
 
+func TestDocumentWithoutPhotoIDFieldIsRefused(t *testing.T) {
+	fan := startServer(t).newFan()
+	cardID, _ := fan.createCardWithPhoto()
+
+	actual := fan.sendRequest(http.MethodPut, getCardPath(cardID), []byte(`{"content":{}}`), buildIfMatch(1))
+
+	actual.requireError(http.StatusBadRequest, contract.ErrorCodeInvalidRequest)
+}
+
 func TestPhotoIsImmutable(t *testing.T) {
 	fan := startServer(t).newFan()
 	cardID, photoID := fan.createCardWithPhoto()

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"bytes"
 	"context"
+	"encoding/json"
 	"fmt"
 	"io"
 	"strconv"
@@ -53,7 +54,10 @@ func (h *Handlers) PutCard(ctx context.Context, request contract.PutCardRequestO
 	if err != nil {
 		return nil, err
 	}
-	document := backup.Document{Content: request.Body.Content, PhotoID: request.Body.PhotoID}
+	document := backup.Document{Content: request.Body.Content}
+	if json.Unmarshal(request.Body.PhotoID, &document.PhotoID) != nil {
+		return nil, fmt.Errorf("%w: photoId must be a UUID or null", errInvalidRequest)
+	}
 	summary, err := h.Backups.PutCard(ctx, key, expectedRevision, document)
 	if err != nil {
 		return nil, err
