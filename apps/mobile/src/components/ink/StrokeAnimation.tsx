@@ -1,5 +1,5 @@
 import LottieView from 'lottie-react-native';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useId, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -34,11 +34,14 @@ export function StrokeAnimation({
   onFinish,
 }: Props): ReactNode {
   const isMotionReduced = useReducedMotion();
+  // iOS recycles the native player, and restarts it only for a source that differs from its last.
+  const animationName = useId();
   const source = useMemo(() => {
     const strokes = getGuideStrokes(character);
     const pen = { width: getPenWidth(character), color: colors[color] };
-    return createLottieSource(strokeIndex === undefined ? strokes : [strokes[strokeIndex]], pen);
-  }, [character, strokeIndex, color]);
+    const playedStrokes = strokeIndex === undefined ? strokes : [strokes[strokeIndex]];
+    return { ...createLottieSource(playedStrokes, pen), nm: animationName };
+  }, [animationName, character, strokeIndex, color]);
 
   if (isMotionReduced) {
     if (strokeIndex !== undefined) return null;
