@@ -26,6 +26,17 @@ export const panelStyle = {
   boxShadow: `3px 3px 0 ${colors.shadow}`,
 } as const satisfies ViewStyle;
 
+/** A small muted button. Its transparent border takes a colour on selection, without a layout change. */
+export const mutedButtonStyle = {
+  minWidth: sizes.touchTarget,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderWidth: sizes.outlineWidth,
+  borderColor: 'transparent',
+  borderRadius: sizes.radius,
+  backgroundColor: colors.surfaceMuted,
+} as const satisfies ViewStyle;
+
 export const pressedStyle = { opacity: 0.6 } as const satisfies ViewStyle;
 
 /** Stops a subtree from mirroring. Pass it in the style array, outside StyleSheet.create. */

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon, type IconProps } from '../../components/Icon';
-import { colors, pressedStyle, sizes } from '../../theme';
+import { colors, mutedButtonStyle, pressedStyle, sizes } from '../../theme';
 
 interface Props extends Pick<IconProps, 'icon' | 'isDirectional'> {
   role?: 'button' | 'switch' | 'radio';
@@ -55,16 +55,10 @@ export function ToolButton({
 
 const styles = StyleSheet.create({
   tool: {
+    ...mutedButtonStyle,
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: sizes.outlineWidth,
-    borderColor: 'transparent',
-    borderRadius: sizes.radius,
-    backgroundColor: colors.surfaceMuted,
   },
   checked: { borderColor: colors.outline, backgroundColor: colors.selected },
   highlighted: { backgroundColor: colors.warningSurface },

@@ -9,7 +9,7 @@ import type { PlanEntry } from './practicePlan';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { romanizeText } from '../../hangul';
-import { colors, pressedStyle, sizes } from '../../theme';
+import { colors, mutedButtonStyle, pressedStyle, sizes } from '../../theme';
 
 interface Props {
   entry: PlanEntry;
@@ -69,14 +69,8 @@ export function SyllableTile({ entry, isCurrent, onSelect }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   tile: {
-    minWidth: sizes.touchTarget,
+    ...mutedButtonStyle,
     height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: sizes.outlineWidth,
-    borderColor: 'transparent',
-    borderRadius: sizes.radius,
-    backgroundColor: colors.surfaceMuted,
   },
   current: { borderColor: colors.outline, backgroundColor: colors.surface },
   completed: { backgroundColor: colors.successSurface },
